@@ -1,0 +1,55 @@
+import type { Pool } from 'pg';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+
+import { ApiError } from '../http/apiError.js';
+
+/** The number of code requests allowed in one hour. */
+export interface CodeRateLimits {
+  perEmail: number;
+  perIpAddress: number;
+}
+
+export const DEFAULT_CODE_RATE_LIMITS: CodeRateLimits = { perEmail: 6, perIpAddress: 60 };
+export const EMAIL_KEY_PREFIX = 'email';
+
+const WINDOW_SECONDS = 3600;
+
+export class CodeRateLimiter {
+  private readonly emailLimiter: RateLimiterPostgres;
+  private readonly ipLimiter: RateLimiterPostgres;
+
+  constructor(pool: Pool, limits: CodeRateLimits) {
+    this.emailLimiter = createLimiter(pool, EMAIL_KEY_PREFIX, limits.perEmail);
+    this.ipLimiter = createLimiter(pool, 'ip', limits.perIpAddress);
+  }
+
+  /** Counts one request, and throws `rate_limited` when either limit is exceeded. */
+  async countRequest(email: string, ipAddress: string): Promise<void> {
+    try {
+      await this.ipLimiter.consume(ipAddress);
+      await this.emailLimiter.consume(email);
+    } catch (rejection) {
+      if (!(rejection instanceof RateLimiterRes)) {
+        throw rejection;
+      }
+      const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
+      throw new ApiError('rate_limited', 'Too many code requests', { retryAfterSeconds });
+    }
+  }
+
+  /** Refunds a failed request, so that retries during an outage do not lock `email` out. */
+  async refundRequest(email: string): Promise<void> {
+    await this.emailLimiter.reward(email);
+  }
+}
+
+function createLimiter(pool: Pool, keyPrefix: string, points: number): RateLimiterPostgres {
+  return new RateLimiterPostgres({
+    storeClient: pool,
+    tableName: 'rate_limits',
+    tableCreated: true,
+    duration: WINDOW_SECONDS,
+    keyPrefix,
+    points,
+  });
+}
