@@ -1,0 +1,28 @@
+export const formats = {
+  kilograms: '{{value}} kg',
+  poundsOunces: '{{pounds}} lb {{ounces}} oz',
+  ounces: '{{ounces}} oz',
+  weightUnit: { kg: 'kg', lb: 'lb-oz' },
+  centimetres: '{{value}} cm',
+  metres: '{{value}} m',
+  kilometres: '{{value}} km',
+  wraps_one: '{{value}} wrap',
+  wraps_other: '{{value}} wraps',
+  minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
+  hoursMinutes: '{{hours}} h {{minutes}} min',
+  /** Patterns for moment's `format`. */
+  date: {
+    weekday: 'ddd',
+    weekdayDay: 'ddd D',
+    day: 'ddd D MMM',
+    dayWithYear: 'D MMM YYYY',
+    dayMonth: 'D MMM',
+    longDay: 'dddd D MMMM',
+    dayTime: 'ddd D MMM HH:mm',
+    month: 'MMMM',
+    shortMonth: 'MMM',
+    monthYear: 'MMMM YYYY',
+    year: 'YYYY',
+  },
+} as const;

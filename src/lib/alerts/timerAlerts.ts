@@ -1,0 +1,35 @@
+import { listControlledSessions } from '../../db/controlledSessions';
+import { listSessionRods } from '../../db/tables/rods';
+import type { Rod } from '../../domain/records';
+import type { Formatter } from '../../i18n/formatter';
+import type { TimerAlert } from '../../services/notifier';
+import type { AccountContext } from '../account/accountContext';
+import { loadFormatter } from '../settings/loadFormatter';
+
+export function buildTimerAlert(
+  rod: Rod,
+  firesAt: number,
+  { t, formatSetup }: Formatter,
+): TimerAlert {
+  return {
+    // The iOS watch module schedules and cancels notifications under the same identifier.
+    id: `rod-timer-${rod.id}`,
+    rodId: rod.id,
+    firesAt,
+    title: t('alerts.title', { rodName: rod.name }),
+    body: t('alerts.body', { minutes: rod.timerMinutes, setup: formatSetup(rod) }),
+  };
+}
+
+/** Returns an alert for each running or expired timer in a session that this device controls. */
+export async function listTimerAlerts(context: AccountContext): Promise<TimerAlert[]> {
+  const { database } = context;
+  const formatter = await loadFormatter(context);
+  const sessions = await listControlledSessions(database);
+  const rodLists = await Promise.all(sessions.map(({ id }) => listSessionRods(database, id)));
+  return rodLists
+    .flat()
+    .flatMap((rod) =>
+      rod.timerEndsAt === null ? [] : buildTimerAlert(rod, rod.timerEndsAt, formatter),
+    );
+}

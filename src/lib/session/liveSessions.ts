@@ -1,0 +1,44 @@
+import type { SqlExecutor } from '../../db/database';
+import { getLastActionTime } from '../../db/lastAction';
+import { getSessionSummary } from '../../db/sessionSummaries';
+import { listSessionBites } from '../../db/tables/bites';
+import { listSessionMarkers } from '../../db/tables/markers';
+import { listSessionRods } from '../../db/tables/rods';
+import { listRunningSessions } from '../../db/tables/sessions';
+import type { Marker, Rod, Session } from '../../domain/records';
+import type { SessionSummary } from '../../domain/sessionSummary';
+import type { AccountContext } from '../account/accountContext';
+
+export type LiveRod = Rod & { biteCount: number };
+
+export interface LiveSession {
+  session: Session;
+  summary: SessionSummary;
+  rods: LiveRod[];
+  markers: Marker[];
+  lastActionAt: number;
+}
+
+/** Newest first. There are several only after two offline devices have each started one. */
+export async function listLiveSessions({ database }: AccountContext): Promise<LiveSession[]> {
+  const sessions = await listRunningSessions(database);
+  return Promise.all(sessions.map((session) => loadLiveSession(database, session)));
+}
+
+export async function loadLiveSession(
+  executor: SqlExecutor,
+  session: Session,
+): Promise<LiveSession> {
+  const rods = await listSessionRods(executor, session.id);
+  const bites = await listSessionBites(executor, session.id);
+  return {
+    session,
+    summary: await getSessionSummary(executor, session.id),
+    rods: rods.map((rod) => ({
+      ...rod,
+      biteCount: bites.filter(({ rodId }) => rodId === rod.id).length,
+    })),
+    markers: await listSessionMarkers(executor, session.id),
+    lastActionAt: await getLastActionTime(executor, session),
+  };
+}

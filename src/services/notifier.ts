@@ -1,0 +1,34 @@
+import type { PermissionService } from './permissions';
+
+export interface TimerAlert {
+  id: string;
+  rodId: string;
+  firesAt: number;
+  title: string;
+  body: string;
+}
+
+export interface AlertLabels {
+  channelName: string;
+  recastAction: string;
+}
+
+export interface AlertResponse {
+  /** Equal for each delivery of one response: the system can deliver it twice. */
+  responseId: string;
+  rodId: string;
+  action: 'open' | 'recast';
+}
+
+export interface Notifier extends PermissionService {
+  /** Registers the channel and the Recast action. Call it before `schedule`. */
+  configure: (labels: AlertLabels) => Promise<void>;
+  /** Replaces any scheduled or displayed alert with the same id. */
+  schedule: (alert: TimerAlert) => Promise<void>;
+  /** Removes the alert, whether scheduled or displayed. */
+  cancel: (alertId: string) => Promise<void>;
+  /** Returns the scheduled and displayed alerts. `firesAt` is null if native code scheduled one. */
+  listAlerts: () => Promise<{ id: string; firesAt: number | null }[]>;
+  /** Also delivers the response that launched the app. Returns a function that unsubscribes. */
+  subscribeToResponses: (listener: (response: AlertResponse) => void) => () => void;
+}

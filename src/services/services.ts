@@ -1,0 +1,29 @@
+import type { ComponentType } from 'react';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { DatabaseFiles, DeviceStatus, HapticType, Locator, SecureStore } from './device';
+import type { Dialogs } from './dialogs';
+import type { Notifier } from './notifier';
+import type { PhotoPicker, PhotoStore } from './photos';
+
+/** Everything that the app needs from its environment. An entry point supplies it. */
+export interface Services {
+  apiUrl: string;
+  getCurrentTime: () => number;
+  createId: () => string;
+  /** Receives the errors that no screen shows, and the causes of those that one does. */
+  reportError: (error: unknown) => void;
+  /** Returns BCP 47 tags, in the user's order of preference. */
+  getLanguageTags: () => readonly string[];
+  openSystemSettings: () => void;
+  playHaptic: (type: HapticType) => void;
+  playAlarm: () => Promise<void>;
+  getPhotoStore: (userId: string) => PhotoStore;
+  databaseFiles: DatabaseFiles;
+  secureStore: SecureStore;
+  deviceStatus: DeviceStatus;
+  dialogs: Dialogs;
+  locator: Locator;
+  notifier: Notifier;
+  photoPicker: PhotoPicker;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
