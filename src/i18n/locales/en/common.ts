@@ -18,7 +18,7 @@ export const common = {
   notRated: 'Not rated',
   ok: 'OK',
   openSettings: 'Open Settings',
-  rated: 'Rated {{rating}} out of 5',
+  rated: 'Rated {{rating, number}} out of 5',
   retry: 'Try again',
   save: 'Save',
   share: 'Share',

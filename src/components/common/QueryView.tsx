@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { ErrorView } from './ErrorView';
+import { LoadingPlaceholder } from './LoadingPlaceholder';
+
+interface QueryViewProps<Data> {
+  /** The result of `useQuery` or `useInfiniteQuery`. */
+  query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+  placeholderHeights?: readonly number[];
+}
+
+/** Renders a query's loading, error or data state. Data stays on screen when a refetch fails. */
+export function QueryView<Data>({
+  query,
+  children,
+  placeholderHeights,
+}: QueryViewProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  if (query.isError) return <ErrorView onRetry={() => query.refetch()} />;
+  return <LoadingPlaceholder heights={placeholderHeights} />;
+}
