@@ -12,7 +12,7 @@ interface WatchConnectionModule {
   publishContext: (contextJson: string) => Promise<void>;
   listCommands: () => Promise<StoredWatchCommand[]>;
   removeCommand: (commandId: string) => Promise<void>;
-  addListener: (eventName: 'onCommandStored', listener: () => void): { remove() => void };
+  addListener: (eventName: 'onCommandStored', listener: () => void) => { remove: () => void };
 }
 
 export function createPhoneWatchConnection(): WatchConnection {
