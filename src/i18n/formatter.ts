@@ -7,11 +7,14 @@ import { createNumberFormats, type NumberFormats } from './formats/numberFormats
 import { createTimeFormats, type TimeFormats } from './formats/timeFormats';
 import { createWeightFormats, type WeightFormats } from './formats/weightFormats';
 
-interface FormatterOptions {
-  t: TFunction;
+export interface DisplaySettings {
   locale: Locale;
   unitWeight: WeightUnit;
   unitDistance: DistanceUnit;
+}
+
+interface FormatterOptions extends DisplaySettings {
+  t: TFunction;
 }
 
 /** Turns stored values into text in the angler's language and units. */

@@ -1,5 +1,8 @@
 import type { PermissionService } from './permissions';
 
+/** An alert's id is this prefix and its rod's id, also in the iOS watch module. */
+export const TIMER_ALERT_ID_PREFIX = 'rod-timer-';
+
 export interface TimerAlert {
   id: string;
   rodId: string;

@@ -1,9 +1,13 @@
 import type { ComponentType } from 'react';
+import type { Billing } from './billing';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { DatabaseFiles, DeviceStatus, HapticType, Locator, SecureStore } from './device';
 import type { Dialogs } from './dialogs';
+import type { ExactAlarms } from './exactAlarms';
 import type { Notifier } from './notifier';
 import type { PhotoPicker, PhotoStore } from './photos';
+import type { RodWidgets } from './rodWidgets';
+import type { WatchConnection } from './watchConnection';
 
 /** Everything that the app needs from its environment. An entry point supplies it. */
 export interface Services {
@@ -25,5 +29,9 @@ export interface Services {
   locator: Locator;
   notifier: Notifier;
   photoPicker: PhotoPicker;
+  billing: Billing;
+  exactAlarms: ExactAlarms;
+  rodWidgets: RodWidgets;
+  watchConnection: WatchConnection;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

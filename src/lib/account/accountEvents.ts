@@ -9,6 +9,7 @@ export type AccountEvents = {
   deviceStateChanged: undefined;
   entitlementChanged: undefined;
   permissionChanged: undefined;
+  watchCommandStored: undefined;
   foregrounded: undefined;
   reconnected: undefined;
 };

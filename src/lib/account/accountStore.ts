@@ -10,7 +10,7 @@ import {
   type Credentials,
 } from '../auth/credentials';
 import { deleteAccountFiles, openAccountContext, type AccountContext } from './accountContext';
-import { startBackgroundTasks } from './backgroundTasks';
+import { clearPublishedState, startBackgroundTasks } from './backgroundTasks';
 
 export type AccountState =
   | { status: 'loading' | 'signedOut' | 'failed' }
@@ -58,6 +58,7 @@ export function createAccountStore(services: Services, i18n: I18n): AccountStore
     state.setState({ status: nextStatus }, true);
     if (account.status !== 'signedIn') return;
     await account.stopTasks();
+    if (nextStatus === 'signedOut') await clearPublishedState(account.context);
     await account.context.database.close();
   }
 

@@ -1,8 +1,11 @@
-import { startAlertScheduling } from '../alerts/alertScheduling';
+import { cancelAllAlerts, startAlertScheduling } from '../alerts/alertScheduling';
 import type { AccountContext } from './accountContext';
 import type { StopTask } from './startEventTask';
 
-/** Starts the work that runs for as long as the account is signed in. */
+/**
+ * Starts the work that runs while the account is open. Stopping it leaves alerts and widgets as
+ * they are, because Android unmounts the app while a session is still running.
+ */
 export function startBackgroundTasks(context: AccountContext): () => Promise<void> {
   const { events, services } = context;
   const stopFunctions: StopTask[] = [
@@ -18,4 +21,9 @@ export function startBackgroundTasks(context: AccountContext): () => Promise<voi
   return async () => {
     for (const stopTask of stopFunctions) await stopTask();
   };
+}
+
+/** Removes what the tasks published outside the app. */
+export async function clearPublishedState(context: AccountContext): Promise<void> {
+  await cancelAllAlerts(context).catch(context.services.reportError);
 }

@@ -4,18 +4,17 @@ import { startEventTask, type StopTask } from '../account/startEventTask';
 import { loadFormatter } from '../settings/loadFormatter';
 import { listTimerAlerts } from './timerAlerts';
 
-/** Keeps the system's notifications equal to the timers. Stopping it cancels them all. */
+/** Keeps the system's notifications equal to the timers in the database. */
 export function startAlertScheduling(context: AccountContext): StopTask {
-  const { notifier, reportError } = context.services;
-  const stopTask = startEventTask(
+  return startEventTask(
     context,
     ['recordsWritten', 'recordsPulled', 'foregrounded', 'permissionChanged'],
     reconcileAlerts,
   );
-  return async () => {
-    await stopTask();
-    await cancelObsoleteAlerts(notifier, []).catch(reportError);
-  };
+}
+
+export function cancelAllAlerts({ services }: AccountContext): Promise<void> {
+  return cancelObsoleteAlerts(services.notifier, []);
 }
 
 export async function reconcileAlerts(context: AccountContext): Promise<void> {

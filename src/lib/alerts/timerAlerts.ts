@@ -2,7 +2,7 @@ import { listControlledSessions } from '../../db/controlledSessions';
 import { listSessionRods } from '../../db/tables/rods';
 import type { Rod } from '../../domain/records';
 import type { Formatter } from '../../i18n/formatter';
-import type { TimerAlert } from '../../services/notifier';
+import { TIMER_ALERT_ID_PREFIX, type TimerAlert } from '../../services/notifier';
 import type { AccountContext } from '../account/accountContext';
 import { loadFormatter } from '../settings/loadFormatter';
 
@@ -12,8 +12,7 @@ export function buildTimerAlert(
   { t, formatSetup }: Formatter,
 ): TimerAlert {
   return {
-    // The iOS watch module schedules and cancels notifications under the same identifier.
-    id: `rod-timer-${rod.id}`,
+    id: TIMER_ALERT_ID_PREFIX + rod.id,
     rodId: rod.id,
     firesAt,
     title: t('alerts.title', { rodName: rod.name }),

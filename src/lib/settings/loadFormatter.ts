@@ -1,14 +1,17 @@
 import { getSettings } from '../../db/tables/settings';
-import { createFormatter, type Formatter } from '../../i18n/formatter';
+import { createFormatter, type DisplaySettings, type Formatter } from '../../i18n/formatter';
 import { resolveLocale } from '../../i18n/resolveLocale';
 import type { AccountContext } from '../account/accountContext';
 
-export async function loadFormatter({
+export async function loadDisplaySettings({
   database,
   services,
-  i18n,
-}: AccountContext): Promise<Formatter> {
-  const { locale: chosenLocale, unitWeight, unitDistance } = await getSettings(database);
-  const locale = resolveLocale(chosenLocale, services.getLanguageTags());
-  return createFormatter({ t: i18n.getFixedT(locale), locale, unitWeight, unitDistance });
+}: AccountContext): Promise<DisplaySettings> {
+  const { locale, unitWeight, unitDistance } = await getSettings(database);
+  return { locale: resolveLocale(locale, services.getLanguageTags()), unitWeight, unitDistance };
+}
+
+export async function loadFormatter(context: AccountContext): Promise<Formatter> {
+  const settings = await loadDisplaySettings(context);
+  return createFormatter({ ...settings, t: context.i18n.getFixedT(settings.locale) });
 }

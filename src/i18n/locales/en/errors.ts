@@ -1,7 +1,6 @@
 export const errors = {
   title: 'That didn’t work',
   unexpected: 'Nothing was lost. Check that your phone has free storage, then try again.',
-  subscriptionRequired: 'You need a subscription for this. Your log stays readable without one.',
   recordNotFound: 'This has been deleted, perhaps on another device.',
   sessionAlreadyRunning: 'You already have a session running. End it before you start another.',
   sessionStillRunning: 'This session is still running. End it first.',

@@ -1,15 +1,23 @@
 import { alerts } from './alerts';
+import { auth } from './auth';
 import { common } from './common';
 import { errors } from './errors';
 import { fishingTypes } from './fishingTypes';
 import { formats } from './formats';
+import { home } from './home';
 import { species } from './species';
+import { tabs } from './tabs';
+import { widgets } from './widgets';
 
 export const en = {
   alerts,
+  auth,
   common,
   errors,
   fishingTypes,
   formats,
+  home,
   species,
+  tabs,
+  widgets,
 } as const;

@@ -1,0 +1,31 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AppProviders } from '../src/components/app/AppProviders';
+import { useAuthentication } from '../src/hooks/useAccount';
+
+/** Puts Home under a screen that a deep link opens. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppProviders>
+      <RootStack />
+    </AppProviders>
+  );
+}
+
+function RootStack(): ReactElement {
+  const isSignedIn = useAuthentication().account.status === 'signedIn';
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="settings/sign-in" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="(auth)/sign-in" />
+        <Stack.Screen name="(auth)/verify" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,33 @@
+import '@expo/metro-runtime';
+import { createAlarmPlayer } from '../../src/platform/alarm';
+import { subscribeToForeground } from '../../src/platform/deviceStatus';
+import { portableServices } from '../../src/platform/portableServices';
+import { registerApp } from '../../src/platform/registerApp';
+import { createUnavailableBilling } from '../../src/platform/unavailableBilling';
+import { UNRESTRICTED_EXACT_ALARMS } from '../../src/services/exactAlarms';
+import { NULL_WATCH_CONNECTION } from '../../src/services/watchConnection';
+import { getDevelopmentApiUrl } from '../apiUrl';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserConnectivity } from './connectivity';
+import { browserDialogs, showSiteSettingsHint } from './dialogs';
+import { createBrowserNotifier } from './notifier';
+import { getBrowserPhotoStore } from './photoStore';
+import { browserSecureStore } from './secureStore';
+
+registerApp({
+  ...portableServices,
+  // Browser tests set this key to their own server's address.
+  apiUrl: localStorage.getItem('bankstick.dev.apiUrl') ?? getDevelopmentApiUrl(location.hostname),
+  openSystemSettings: showSiteSettingsHint,
+  playAlarm: createAlarmPlayer(),
+  getPhotoStore: getBrowserPhotoStore,
+  secureStore: browserSecureStore,
+  deviceStatus: { ...browserConnectivity, subscribeToForeground },
+  dialogs: browserDialogs,
+  notifier: createBrowserNotifier(),
+  billing: createUnavailableBilling(),
+  exactAlarms: UNRESTRICTED_EXACT_ALARMS,
+  rodWidgets: { publishTimeline: () => Promise.resolve() },
+  watchConnection: NULL_WATCH_CONNECTION,
+  DateTimePicker: BrowserDateTimePicker,
+});

@@ -1,0 +1,7 @@
+import { createPhoneServices } from './src/platform/createPhoneServices';
+import { registerApp } from './src/platform/registerApp';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
+
+registerApp(createPhoneServices(apiUrl));

@@ -1,0 +1,26 @@
+export const auth = {
+  tagline: 'Every rod timed.\nEvery fish remembered.',
+  email: 'E-mail',
+  emailPlaceholder: 'you@example.com',
+  sendCode: 'Send me a code',
+  noPassword: 'No password. We’ll e-mail you six digits.',
+  codeTitle: 'Check your e-mail',
+  codeMessage: 'We sent six digits to {{email}}. They work for 10 minutes.',
+  code: 'Six-digit code',
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resendIn: 'Send a new code in {{seconds}} s',
+  resent: 'A new code is on its way',
+  signInAgainTitle: 'Sign in again',
+  signInAgainMessage:
+    'Your log is safe on this phone. Sign in as {{email}} to carry on backing it up.',
+  errors: {
+    invalidEmail: 'Enter an e-mail address, like you@example.com.',
+    incorrectCode: 'That code isn’t right. Check the latest e-mail.',
+    expiredCode: 'That code has expired. Send a new one.',
+    exhaustedCode: 'Too many wrong tries. Send a new code.',
+    rateLimited: 'That’s a lot of tries. Wait a few minutes, then try again.',
+    mailUnavailable: 'We couldn’t send the e-mail. Try again.',
+    unreachable: 'We can’t reach Bankstick. Check your signal. Try again.',
+  },
+} as const;

@@ -1,0 +1,6 @@
+export const tabs = {
+  home: 'Home',
+  history: 'History',
+  map: 'Map',
+  analytics: 'Analytics',
+} as const;

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import { createUnavailableBilling } from '../src/platform/unavailableBilling';
+import { UNRESTRICTED_EXACT_ALARMS } from '../src/services/exactAlarms';
+import type { Services } from '../src/services/services';
+import { createFakeDeviceStatus } from './fakes/fakeDeviceStatus';
+import { createFakeDialogs } from './fakes/fakeDialogs';
+import { createFakeNotifier } from './fakes/fakeNotifier';
+import { createFakePermission } from './fakes/fakePermission';
+import { createFakePhotoPicker, createMemoryPhotoStore } from './fakes/fakePhotos';
+import { createFakeRodWidgets } from './fakes/fakeRodWidgets';
+import { createFakeWatchConnection } from './fakes/fakeWatchConnection';
+import { createMemoryDatabaseFiles } from './sqliteConnection';
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+/** axios refuses this scheme, so a test with no server opens no connection. */
+const UNREACHABLE_API_URL = 'unreachable://api';
+
+/** One simulated device, in plain Node. It is online only if it is given an `apiUrl`. */
+export function createTestServices(apiUrl?: string) {
+  const secureItems = new Map<string, string>();
+  const photoFiles = new Map<string, Uint8Array<ArrayBuffer>>();
+  const reportedErrors: unknown[] = [];
+
+  const services = {
+    apiUrl: apiUrl ?? UNREACHABLE_API_URL,
+    getCurrentTime: () => Date.now(),
+    createId: (): string => randomUUID(),
+    reportError: (error: unknown) => void reportedErrors.push(error),
+    getLanguageTags: () => ['en-GB'],
+    openSystemSettings: () => undefined,
+    playHaptic: () => undefined,
+    playAlarm: () => Promise.resolve(),
+    getPhotoStore: (userId: string) => createMemoryPhotoStore(photoFiles, userId),
+    databaseFiles: createMemoryDatabaseFiles(),
+    secureStore: {
+      getItem: async (key) => secureItems.get(key) ?? null,
+      setItem: async (key, value) => void secureItems.set(key, value),
+      deleteItem: async (key) => void secureItems.delete(key),
+    },
+    deviceStatus: createFakeDeviceStatus(apiUrl !== undefined),
+    dialogs: createFakeDialogs(),
+    locator: {
+      ...createFakePermission('granted'),
+      getPosition: async () => ({ lat: 51.69, lon: -1.69 }),
+    },
+    notifier: createFakeNotifier(),
+    photoPicker: createFakePhotoPicker(),
+    billing: createUnavailableBilling(),
+    exactAlarms: UNRESTRICTED_EXACT_ALARMS,
+    rodWidgets: createFakeRodWidgets(),
+    watchConnection: createFakeWatchConnection(),
+    // A screen test finds this component by type and calls its props.
+    DateTimePicker: () => null,
+  } satisfies Services;
+
+  return { ...services, photoFiles, reportedErrors };
+}
