@@ -9,6 +9,8 @@ import { Icon, type IconName } from './Icon';
 interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
   title: string;
   subtitle?: string;
+  /** A third, smaller line. */
+  footnote?: string;
   titleColor?: string;
   icon?: IconName;
   leading?: ReactNode;
@@ -23,6 +25,7 @@ interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 
 export function ListRow({
   title,
   subtitle,
+  footnote,
   titleColor,
   icon,
   leading,
@@ -42,6 +45,11 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        {footnote ? (
+          <AppText variant="axis" color={colors.accent}>
+            {footnote}
+          </AppText>
+        ) : null}
       </View>
       {value ? (
         <AppText variant="control" align="right" style={styles.value}>

@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   type StyleProp,
@@ -24,6 +24,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'styl
   hint?: string;
   /** A unit, shown inside the field after the text. */
   suffix?: string;
+  /** A control beside the field. */
+  trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
   inputStyle?: StyleProp<TextStyle>;
   ref?: Ref<TextInput>;
@@ -35,6 +37,7 @@ export function TextField({
   error,
   hint,
   suffix,
+  trailing,
   style,
   inputStyle,
   onFocus,
@@ -47,32 +50,35 @@ export function TextField({
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
-      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
-        <TextInput
-          aria-label={label}
-          // iOS number pads have no return key. This label adds a native bar with one above them.
-          inputAccessoryViewButtonLabel={t('common.done')}
-          keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.fair}
-          cursorColor={colors.accent}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
-          {...inputProps}
-        />
-        {suffix ? (
-          <AppText color={colors.textSecondary} style={styles.suffix}>
-            {suffix}
-          </AppText>
-        ) : null}
+      <View style={styles.row}>
+        <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+          <TextInput
+            aria-label={label}
+            // iOS number pads have no return key. This label adds a native bar with one above them.
+            inputAccessoryViewButtonLabel={t('common.done')}
+            keyboardAppearance="dark"
+            maxFontSizeMultiplier={2}
+            placeholderTextColor={colors.textMuted}
+            selectionColor={colors.fair}
+            cursorColor={colors.accent}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
+            {...inputProps}
+          />
+          {suffix ? (
+            <AppText color={colors.textSecondary} style={styles.suffix}>
+              {suffix}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
       </View>
       <FieldError message={error} />
       {hint && !error ? <AppText variant="caption">{hint}</AppText> : null}
@@ -82,7 +88,9 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   box: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radii.field,
