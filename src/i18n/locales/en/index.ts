@@ -5,6 +5,7 @@ import { errors } from './errors';
 import { fishingTypes } from './fishingTypes';
 import { formats } from './formats';
 import { home } from './home';
+import { setup } from './setup';
 import { species } from './species';
 import { tabs } from './tabs';
 import { widgets } from './widgets';
@@ -17,6 +18,7 @@ export const en = {
   fishingTypes,
   formats,
   home,
+  setup,
   species,
   tabs,
   widgets,
