@@ -5,8 +5,10 @@ import { errors } from './errors';
 import { fishingTypes } from './fishingTypes';
 import { formats } from './formats';
 import { home } from './home';
+import { map } from './map';
 import { setup } from './setup';
 import { species } from './species';
+import { spots } from './spots';
 import { tabs } from './tabs';
 import { widgets } from './widgets';
 
@@ -18,8 +20,10 @@ export const en = {
   fishingTypes,
   formats,
   home,
+  map,
   setup,
   species,
+  spots,
   tabs,
   widgets,
 } as const;
