@@ -1,0 +1,31 @@
+import { test, type Page } from '@playwright/test';
+import path from 'node:path';
+
+const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
+/** A screen with a spinner or a countdown may never give two equal captures in a row. */
+const MAX_CAPTURE_COUNT = 5;
+
+function areFontsAndImagesLoaded(): boolean {
+  const isInViewport = (image: HTMLImageElement): boolean => {
+    const { top, left, width } = image.getBoundingClientRect();
+    return width > 0 && top < innerHeight && left < innerWidth;
+  };
+  const visibleImages = Array.from(document.images).filter(isInViewport);
+  return document.fonts.status === 'loaded' && visibleImages.every((image) => image.complete);
+}
+
+/** Saves `page` as screenshots/<viewport size>/<name>.png, once it has loaded and stopped moving. */
+export async function saveScreenshot(page: Page, name: string): Promise<void> {
+  const viewportSize = test.info().project.name.replace('screenshots-', '');
+  const filePath = path.join(SCREENSHOT_DIRECTORY, viewportSize, `${name}.png`);
+  let previousCapture: Buffer | undefined;
+
+  for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
+    await page.waitForFunction(areFontsAndImagesLoaded);
+    const capture = await page.screenshot({ path: filePath, animations: 'disabled' });
+    if (previousCapture?.equals(capture)) {
+      return;
+    }
+    previousCapture = capture;
+  }
+}
