@@ -1,5 +1,6 @@
 import type { WatchCommand } from '../../src/lib/watch/watchCommand';
 import type { WatchConnection, WatchContext } from '../../src/services/watchConnection';
+import { createListeners } from './createListeners';
 
 export interface FakeWatchConnection extends WatchConnection {
   publishedContexts: WatchContext[];
@@ -11,11 +12,11 @@ export interface FakeWatchConnection extends WatchConnection {
 export function createFakeWatchConnection(): FakeWatchConnection {
   const publishedContexts: WatchContext[] = [];
   const jsonByCommandId = new Map<string, string>();
-  const listeners = new Set<() => void>();
+  const { addListener, notifyListeners } = createListeners();
 
   function receiveMessage(commandId: string, json: string): void {
     jsonByCommandId.set(commandId, json);
-    for (const listener of listeners) listener();
+    notifyListeners();
   }
 
   return {
@@ -31,9 +32,6 @@ export function createFakeWatchConnection(): FakeWatchConnection {
     async removeCommand(commandId) {
       jsonByCommandId.delete(commandId);
     },
-    subscribeToCommands(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToCommands: addListener,
   };
 }
