@@ -1,0 +1,20 @@
+/** The layout of `assets/map/tiles.zip`, shared by the app and by `tools/tiles`, which writes it. */
+
+export const TILE_IMAGE_SIZE = 512;
+export const WORLD_MAX_ZOOM = 6;
+export const EUROPE_MAX_ZOOM = 8;
+
+/** The tiles at `WORLD_MAX_ZOOM` that are subdivided to `EUROPE_MAX_ZOOM`. Ends are inclusive. */
+export const EUROPE_TILE_RANGE = { x: { min: 27, max: 39 }, y: { min: 13, max: 25 } };
+
+export const TILE_COLOURS = {
+  land: '#16211F',
+  water: '#12343F',
+  river: '#245563',
+  urbanArea: '#1C2826',
+  road: '#2C3835',
+  border: '#4A5A57',
+};
+
+/** A town's name is shown from `minZoom`, the first zoom at which it overlaps no larger town's. */
+export type TownEntry = [name: string, lat: number, lon: number, minZoom: number];
