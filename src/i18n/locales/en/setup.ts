@@ -119,7 +119,6 @@ export const setup = {
     white: 'White',
   },
   validation: {
-    nameRequired: 'Enter a name.',
     tooLong: 'Use at most {{maxLength}} characters.',
     timer: 'Enter whole minutes from {{min}} to {{max}}.',
     distance: {

@@ -1,0 +1,113 @@
+import type { SqlExecutor } from '../../db/database';
+import { findRecord, getRecord } from '../../db/records';
+import { readSessionDraft, writeSessionDraft } from '../../db/sessionDraft';
+import { listSessionRods } from '../../db/tables/rods';
+import { findLastEndedSession, listRunningSessions } from '../../db/tables/sessions';
+import { applySuggestion } from '../../domain/draftChanges';
+import { RuleError } from '../../domain/errors';
+import type { Session } from '../../domain/records';
+import { createRodPlan, normalizeRodPlans, type RodDefaults } from '../../domain/rodDefaults';
+import { pickRodPlan } from '../../domain/rodSetup';
+import type { SessionDraft } from '../../domain/sessionDraft';
+import type { SetupSuggestion } from '../../domain/setupSuggestion';
+import type { AccountContext } from '../account/accountContext';
+import { assertFullAccess } from '../log/accessChecks';
+import { findDefaultSetup } from './defaultSetup';
+import { listMarkerPlans } from './spotHistory';
+
+/** What a new session can start from. */
+export interface SetupSources {
+  draft: SessionDraft | null;
+  draftSpotName: string | null;
+  lastSession: Session | null;
+  hasDefaultSetup: boolean;
+  hasRunningSession: boolean;
+}
+
+export interface DraftRequest {
+  details: Pick<Session, 'spotId' | 'sector' | 'fishingType' | 'title' | 'overnight'>;
+  rodDefaults: RodDefaults;
+  shouldUseDefaultSetup?: boolean;
+  suggestion?: SetupSuggestion;
+}
+
+export async function loadSetupSources({ database }: AccountContext): Promise<SetupSources> {
+  const draft = await readSessionDraft(database);
+  const draftSpot = draft && (await findRecord(database, 'spot', draft.spotId));
+  return {
+    draft,
+    draftSpotName: draftSpot?.name ?? null,
+    lastSession: await findLastEndedSession(database),
+    hasDefaultSetup: (await findDefaultSetup(database)) !== null,
+    hasRunningSession: (await listRunningSessions(database)).length > 0,
+  };
+}
+
+/** Stores `details`. The rods come from the default setup, the stored draft, or are one new rod. */
+export function saveSessionDraft(
+  context: AccountContext,
+  { details, rodDefaults, shouldUseDefaultSetup, suggestion }: DraftRequest,
+): Promise<SessionDraft> {
+  return storeDraft(context, async (transaction) => {
+    const template = shouldUseDefaultSetup ? await findDefaultSetup(transaction) : null;
+    const storedDraft = template ? null : await readSessionDraft(transaction);
+    const source = template ?? storedDraft;
+    const draft: SessionDraft = {
+      ...details,
+      clonedFromId: storedDraft?.clonedFromId ?? null,
+      rods: source?.rods ?? [createRodPlan([], rodDefaults)],
+      markers: source?.markers ?? [],
+    };
+    return suggestion ? applySuggestion(draft, suggestion, rodDefaults) : draft;
+  });
+}
+
+export function changeSessionDraft(
+  context: AccountContext,
+  applyChange: (draft: SessionDraft) => SessionDraft,
+): Promise<SessionDraft> {
+  return storeDraft(context, async (transaction) => {
+    const draft = await readSessionDraft(transaction);
+    if (draft === null) throw new RuleError('recordNotFound', 'No session draft is stored');
+    return applyChange(draft);
+  });
+}
+
+/** Replaces the draft with a copy of a session, apart from its title. */
+export async function cloneSession(
+  context: AccountContext,
+  sessionId: string,
+): Promise<{ isSpotAvailable: boolean }> {
+  const draft = await storeDraft(context, async (transaction) => {
+    const { spotId, sector, fishingType, overnight } = await getRecord(
+      transaction,
+      'session',
+      sessionId,
+    );
+    const rods = await listSessionRods(transaction, sessionId);
+    return {
+      spotId,
+      sector,
+      fishingType,
+      overnight,
+      title: null,
+      clonedFromId: sessionId,
+      rods: normalizeRodPlans(rods.map(pickRodPlan)),
+      markers: await listMarkerPlans(transaction, sessionId),
+    };
+  });
+  const spot = await findRecord(context.database, 'spot', draft.spotId);
+  return { isSpotAvailable: spot !== null && !spot.deleted };
+}
+
+function storeDraft(
+  { database }: AccountContext,
+  buildDraft: (transaction: SqlExecutor) => Promise<SessionDraft>,
+): Promise<SessionDraft> {
+  return database.runTransaction(async (transaction) => {
+    await assertFullAccess(transaction);
+    const draft = await buildDraft(transaction);
+    await writeSessionDraft(transaction, draft);
+    return draft;
+  });
+}

@@ -1,0 +1,40 @@
+import { getRecord } from '../../db/records';
+import { findLastMarkedSessionId, listSetupUsages, listSpotLocations } from '../../db/setupHistory';
+import { listSessionMarkers } from '../../db/tables/markers';
+import { getMetresBetween } from '../../domain/coordinates';
+import type { MarkerPlan, Session } from '../../domain/records';
+import {
+  SUGGESTION_RADIUS_METRES,
+  suggestSetup,
+  type SetupSuggestion,
+} from '../../domain/setupSuggestion';
+import type { SqlExecutor } from '../../db/database';
+import type { AccountContext } from '../account/accountContext';
+
+export async function loadSetupSuggestion(
+  { database, services }: AccountContext,
+  spotId: string,
+): Promise<SetupSuggestion | null> {
+  const spot = await getRecord(database, 'spot', spotId);
+  const nearbySpotIds = (await listSpotLocations(database))
+    .filter((location) => getMetresBetween(spot, location) <= SUGGESTION_RADIUS_METRES)
+    .map((location) => location.id);
+  return suggestSetup(await listSetupUsages(database, nearbySpotIds, services.getCurrentTime()));
+}
+
+/** Returns the markers of the latest session that had any in this sector of this spot. */
+export async function listLastMarkers(
+  { database }: AccountContext,
+  location: Pick<Session, 'spotId' | 'sector'>,
+): Promise<MarkerPlan[]> {
+  const sessionId = await findLastMarkedSessionId(database, location);
+  return sessionId === null ? [] : listMarkerPlans(database, sessionId);
+}
+
+export async function listMarkerPlans(
+  executor: SqlExecutor,
+  sourceSessionId: string,
+): Promise<MarkerPlan[]> {
+  const markers = await listSessionMarkers(executor, sourceSessionId);
+  return markers.map(({ sessionId, ...markerPlan }) => markerPlan);
+}
