@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../src/components/common/AppText';
+import { Button } from '../../src/components/common/Button';
+import { QueryView } from '../../src/components/common/QueryView';
+import { ScreenContainer } from '../../src/components/common/ScreenContainer';
+import { ScreenHeader } from '../../src/components/common/ScreenHeader';
+import { SectorSelector } from '../../src/components/setup/SectorSelector';
+import { SessionDetailFields } from '../../src/components/setup/SessionDetailFields';
+import { SpotSelector } from '../../src/components/setup/SpotSelector';
+import { SuggestionBanner } from '../../src/components/setup/SuggestionBanner';
+import { useNewSessionForm } from '../../src/hooks/useNewSessionForm';
+import { useSetupSources } from '../../src/hooks/useSetupQueries';
+import { useSpotSummaries } from '../../src/hooks/useSpotSummaries';
+
+export default function NewSessionScreen(): ReactElement {
+  const { t } = useTranslation();
+  const spotsQuery = useSpotSummaries();
+  const sourcesQuery = useSetupSources();
+  const { spot, sector, fields, titleError, selectLocation, changeFields, submitForm } =
+    useNewSessionForm(spotsQuery.data ?? [], sourcesQuery.data);
+
+  return (
+    <ScreenContainer
+      header={<ScreenHeader title={t('setup.newSession.title')} navigation="close" />}
+      footer={
+        <>
+          {spotsQuery.data?.length === 0 && (
+            <AppText variant="caption" align="center">
+              {t('setup.newSession.spotRequired')}
+            </AppText>
+          )}
+          <Button
+            label={t('setup.newSession.submit')}
+            isDisabled={spot === undefined || titleError !== undefined}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <QueryView query={spotsQuery}>
+        {(spots) => (
+          <>
+            <SpotSelector
+              spots={spots}
+              selectedSpot={spot}
+              onChange={(spotId) => selectLocation(spotId, null)}
+            />
+            {spot && (
+              <SectorSelector
+                spot={spot}
+                sector={sector}
+                onChange={(name) => selectLocation(spot.id, name)}
+              />
+            )}
+            <SessionDetailFields fields={fields} titleError={titleError} onChange={changeFields} />
+            {spot && <SuggestionBanner spotId={spot.id} onApply={submitForm} />}
+          </>
+        )}
+      </QueryView>
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MarkerPlan } from '../../domain/records';
+import { useFormatter } from '../../hooks/useFormatter';
+import { joinParts } from '../../i18n/formats/joinParts';
+import { Badge } from '../common/Badge';
+import { ListCard } from '../common/ListCard';
+import { ListRow } from '../common/ListRow';
+import { SectionHeader } from '../common/SectionHeader';
+import { sortMarkers } from './distanceChartLayout';
+
+interface DraftMarkerListProps {
+  markers: readonly MarkerPlan[];
+  onEdit: (markerId: string) => void;
+}
+
+export function DraftMarkerList({ markers, onEdit }: DraftMarkerListProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDepth, formatDistance, formatNumber } = useFormatter();
+
+  return (
+    <>
+      <SectionHeader label={t('setup.markers.heading')} />
+      <ListCard>
+        {sortMarkers(markers).map((marker, markerIndex) => (
+          <ListRow
+            key={marker.id}
+            leading={<Badge tone="accent" label={formatNumber(markerIndex + 1)} />}
+            title={marker.label}
+            subtitle={joinParts(
+              marker.depthM !== null &&
+                t('setup.markers.depthSummary', { depth: formatDepth(marker.depthM) }),
+              marker.feature,
+            )}
+            value={formatDistance(marker)}
+            hasChevron
+            onPress={() => onEdit(marker.id)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { appendRod, removeRod, replaceRod } from '../../domain/draftChanges';
+import { MAX_ROD_COUNT } from '../../domain/limits';
+import type { SessionDraft } from '../../domain/sessionDraft';
+import { MINUTE_MS } from '../../domain/time';
+import { useChangeDraft, type DraftChange } from '../../hooks/useDraftMutations';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useRodDefaults } from '../../hooks/useRodDefaults';
+import { useSetupSuggestion } from '../../hooks/useSetupQueries';
+import { ListCard } from '../common/ListCard';
+import { ListRow } from '../common/ListRow';
+import { RodDot } from '../common/RodDot';
+import { SectionHeader } from '../common/SectionHeader';
+import { formatEvidence } from './formatEvidence';
+import { RodEditorSheet } from './RodEditorSheet';
+
+export function DraftRodList({ draft }: { draft: SessionDraft }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const rodDefaults = useRodDefaults(draft.fishingType);
+  const changeMutation = useChangeDraft();
+  const { data: suggestion } = useSetupSuggestion(draft.spotId);
+  const [editedSlotIndex, setEditedSlotIndex] = useState<number | null>(null);
+  const appliedSlots = (draft.rodsBeforeSuggestion && suggestion?.slots) ?? [];
+
+  return (
+    <>
+      <SectionHeader
+        label={t('setup.rods.heading', { rodCount: draft.rods.length, maxRodCount: MAX_ROD_COUNT })}
+        action={{
+          label: t('setup.rods.add'),
+          isDisabled: draft.rods.length >= MAX_ROD_COUNT,
+          onPress: () => changeMutation.mutate((stored) => appendRod(stored, rodDefaults)),
+        }}
+      />
+      <ListCard>
+        {draft.rods.map((rod, slotIndex) => {
+          const appliedSlot = appliedSlots.at(slotIndex);
+          return (
+            <ListRow
+              key={rod.colour}
+              leading={<RodDot color={rod.colour} />}
+              title={rod.name}
+              subtitle={formatter.formatSetup(rod)}
+              footnote={appliedSlot && formatEvidence(appliedSlot, formatter)}
+              value={formatter.formatDuration(rod.timerMinutes * MINUTE_MS)}
+              hasChevron
+              onPress={() => setEditedSlotIndex(slotIndex)}
+            />
+          );
+        })}
+      </ListCard>
+      {editedSlotIndex !== null && (
+        <DraftRodEditor
+          draft={draft}
+          slotIndex={editedSlotIndex}
+          onClose={() => setEditedSlotIndex(null)}
+        />
+      )}
+    </>
+  );
+}
+
+interface DraftRodEditorProps {
+  draft: SessionDraft;
+  slotIndex: number;
+  onClose: () => void;
+}
+
+function DraftRodEditor({ draft, slotIndex, onClose }: DraftRodEditorProps): ReactElement | null {
+  const { t } = useTranslation();
+  const changeMutation = useChangeDraft();
+  const rod = draft.rods.at(slotIndex);
+  if (rod === undefined) return null;
+
+  const otherRods = draft.rods.filter((otherRod) => otherRod !== rod);
+  const saveChange = (change: DraftChange): void =>
+    changeMutation.mutate(change, { onSuccess: onClose });
+
+  return (
+    <RodEditorSheet
+      title={t('setup.rodEditor.title')}
+      rod={rod}
+      otherRods={otherRods}
+      markers={draft.markers}
+      actions={[
+        {
+          label: t('common.save'),
+          isBusy: changeMutation.isPending,
+          onSubmit: (plan) => saveChange((stored) => replaceRod(stored, slotIndex, plan)),
+        },
+      ]}
+      onClose={onClose}
+      onRemove={
+        otherRods.length > 0
+          ? () => saveChange((stored) => removeRod(stored, slotIndex))
+          : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { SpotSummary } from '../../domain/spotSummary';
+import { useHasMap } from '../../hooks/useMap';
+import { BottomSheet } from '../common/BottomSheet';
+import { ListCard } from '../common/ListCard';
+import { ListRow } from '../common/ListRow';
+import { SectionHeader } from '../common/SectionHeader';
+import { SpotRow } from '../spot/SpotRow';
+
+interface SpotSelectorProps {
+  spots: readonly SpotSummary[];
+  selectedSpot: SpotSummary | undefined;
+  onChange: (spotId: string) => void;
+}
+
+const MAX_LISTED_SPOT_COUNT = 3;
+
+/** Lists the first few `spots`, always with the selected one. A sheet holds them all. */
+export function SpotSelector({ spots, selectedSpot, onChange }: SpotSelectorProps): ReactElement {
+  const { t } = useTranslation();
+  const hasMap = useHasMap();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const firstSpots = spots.slice(0, MAX_LISTED_SPOT_COUNT);
+  const listedSpots =
+    selectedSpot && !firstSpots.includes(selectedSpot)
+      ? [...firstSpots.slice(0, -1), selectedSpot]
+      : firstSpots;
+
+  function selectSpot(spot: SpotSummary): void {
+    setIsSheetOpen(false);
+    if (spot !== selectedSpot) onChange(spot.id);
+  }
+
+  const renderSpot = (spot: SpotSummary): ReactElement => (
+    <SpotRow
+      key={spot.id}
+      spot={spot}
+      isSelected={spot === selectedSpot}
+      onPress={() => selectSpot(spot)}
+    />
+  );
+
+  return (
+    <>
+      <SectionHeader
+        label={t('setup.newSession.spot')}
+        action={
+          hasMap
+            ? {
+                label: t('setup.newSession.pickOnMap'),
+                onPress: () => router.navigate('/spot/pick'),
+              }
+            : undefined
+        }
+      />
+      <ListCard>
+        {listedSpots.map(renderSpot)}
+        {spots.length > listedSpots.length && (
+          <ListRow
+            icon="list-outline"
+            title={t('setup.newSession.allSpots')}
+            hasChevron
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+        <ListRow
+          icon="locate-outline"
+          title={t('setup.newSession.newSpot')}
+          subtitle={t('setup.newSession.newSpotHint')}
+          onPress={() => router.navigate('/spot/new?returnTo=session')}
+        />
+      </ListCard>
+      {isSheetOpen && (
+        <BottomSheet title={t('setup.newSession.allSpots')} onClose={() => setIsSheetOpen(false)}>
+          <View>{spots.map(renderSpot)}</View>
+        </BottomSheet>
+      )}
+    </>
+  );
+}

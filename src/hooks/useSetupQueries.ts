@@ -1,0 +1,31 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { listRecentTackle } from '../db/setupHistory';
+import type { MarkerPlan } from '../domain/records';
+import type { SetupSuggestion } from '../domain/setupSuggestion';
+import type { Tackle } from '../domain/tackleOptions';
+import { loadSetupSources, type SetupSources } from '../lib/setup/sessionDrafts';
+import { listLastMarkers, loadSetupSuggestion } from '../lib/setup/spotHistory';
+import { useLogQuery } from './useLogQuery';
+
+export function useSetupSources(): UseQueryResult<SetupSources> {
+  return useLogQuery(['setupSources'], loadSetupSources);
+}
+
+export function useSetupSuggestion(spotId: string): UseQueryResult<SetupSuggestion | null> {
+  return useLogQuery(['setupSuggestion', spotId], (context) =>
+    loadSetupSuggestion(context, spotId),
+  );
+}
+
+export function useLastMarkers(
+  spotId: string,
+  sector: string | null,
+): UseQueryResult<MarkerPlan[]> {
+  return useLogQuery(['lastMarkers', spotId, sector], (context) =>
+    listLastMarkers(context, { spotId, sector }),
+  );
+}
+
+export function useRecentTackle(): UseQueryResult<Tackle[]> {
+  return useLogQuery(['recentTackle'], ({ database }) => listRecentTackle(database));
+}
