@@ -5,6 +5,7 @@ import { errors } from './errors';
 import { fishingTypes } from './fishingTypes';
 import { formats } from './formats';
 import { home } from './home';
+import { live } from './live';
 import { map } from './map';
 import { setup } from './setup';
 import { species } from './species';
@@ -20,6 +21,7 @@ export const en = {
   fishingTypes,
   formats,
   home,
+  live,
   map,
   setup,
   species,
