@@ -1,0 +1,17 @@
+export const history = {
+  periods: {
+    allTime: 'All time',
+    last7Days: 'Last 7 days',
+    last30Days: 'Last 30 days',
+    thisYear: 'This year',
+    lastYear: 'Last year',
+  },
+  noMatchTitle: 'No sessions match',
+  noMatchMessage: 'Try another spot or a longer stretch of dates.',
+  clearFilters: 'Clear filters',
+  emptyMessage: 'Every session you fish is kept here, with its catches and setups.',
+  newSession: 'New session',
+  noFish: 'No fish',
+  clone: 'Clone',
+  moreFailed: 'Older sessions didn’t load.',
+} as const;
