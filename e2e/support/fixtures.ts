@@ -1,7 +1,9 @@
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 import assert from 'node:assert/strict';
 import { signInTestAccount } from '../../dev/backend/testLogin';
+import { seedAccount } from '../../dev/sampleData/seedAccount';
 import type { Credentials } from '../../src/lib/auth/credentials';
+import { waitForSampleSeason } from './waitForSampleSeason';
 
 interface Fixtures {
   apiUrl: string;
@@ -11,6 +13,8 @@ interface Fixtures {
   prepareDevice: (context: BrowserContext) => Promise<void>;
   /** `page`, open on Home in an empty account. */
   signedInPage: Page;
+  /** `page`, open on Home after the sample season has synced to it. */
+  samplePage: Page;
   /** Opens Home in the same account, in a new context with its own database. */
   openSecondDevice: () => Promise<Page>;
 }
@@ -54,6 +58,12 @@ export const test = baseTest.extend<Fixtures>({
 
   signedInPage: async ({ page, credentials }, provide) =>
     provide(await openSignedIn(page, credentials)),
+
+  samplePage: async ({ page, apiUrl, credentials }, provide) => {
+    await seedAccount(apiUrl, credentials);
+    await Promise.all([waitForSampleSeason(page), openSignedIn(page, credentials)]);
+    await provide(page);
+  },
 
   openSecondDevice: async ({ browser, credentials, prepareDevice }, provide) => {
     const context = await browser.newContext();
