@@ -1,10 +1,14 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { AlertHost } from '../src/components/alerts/AlertHost';
 import { AppProviders } from '../src/components/app/AppProviders';
 import { useAuthentication } from '../src/hooks/useAccount';
 
 /** Puts Home under a screen that a deep link opens. */
 export const unstable_settings = { anchor: '(tabs)' };
+
+// A native modal would cover the in-app alert banner, so these screens only animate like one.
+const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
 export default function RootLayout(): ReactElement {
   return (
@@ -17,15 +21,21 @@ export default function RootLayout(): ReactElement {
 function RootStack(): ReactElement {
   const isSignedIn = useAuthentication().account.status === 'signedIn';
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={isSignedIn}>
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="settings/sign-in" />
-      </Stack.Protected>
-      <Stack.Protected guard={!isSignedIn}>
-        <Stack.Screen name="(auth)/sign-in" />
-        <Stack.Screen name="(auth)/verify" />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="session/new" options={MODAL_OPTIONS} />
+          <Stack.Screen name="session/setup" />
+          <Stack.Screen name="session/live" options={MODAL_OPTIONS} />
+          <Stack.Screen name="settings/sign-in" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="(auth)/sign-in" />
+          <Stack.Screen name="(auth)/verify" />
+        </Stack.Protected>
+      </Stack>
+      {isSignedIn && <AlertHost />}
+    </>
   );
 }

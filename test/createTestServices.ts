@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { createUnavailableBilling } from '../src/platform/unavailableBilling';
+import { createFakeBilling } from '../dev/billing/fakeBilling';
 import { UNRESTRICTED_EXACT_ALARMS } from '../src/services/exactAlarms';
 import type { Services } from '../src/services/services';
+import { buildEntitlement } from './builders';
 import { createFakeDeviceStatus } from './fakes/fakeDeviceStatus';
 import { createFakeDialogs } from './fakes/fakeDialogs';
 import { createFakeNotifier } from './fakes/fakeNotifier';
 import { createFakePermission } from './fakes/fakePermission';
 import { createFakePhotoPicker, createMemoryPhotoStore } from './fakes/fakePhotos';
 import { createFakeRodWidgets } from './fakes/fakeRodWidgets';
+import { createFakeSecureStore } from './fakes/fakeSecureStore';
 import { createFakeWatchConnection } from './fakes/fakeWatchConnection';
 import { createMemoryDatabaseFiles } from './sqliteConnection';
 
@@ -18,7 +20,7 @@ const UNREACHABLE_API_URL = 'unreachable://api';
 
 /** One simulated device, in plain Node. It is online only if it is given an `apiUrl`. */
 export function createTestServices(apiUrl?: string) {
-  const secureItems = new Map<string, string>();
+  const secureStore = createFakeSecureStore();
   const photoFiles = new Map<string, Uint8Array<ArrayBuffer>>();
   const reportedErrors: unknown[] = [];
 
@@ -33,11 +35,7 @@ export function createTestServices(apiUrl?: string) {
     playAlarm: () => Promise.resolve(),
     getPhotoStore: (userId: string) => createMemoryPhotoStore(photoFiles, userId),
     databaseFiles: createMemoryDatabaseFiles(),
-    secureStore: {
-      getItem: async (key) => secureItems.get(key) ?? null,
-      setItem: async (key, value) => void secureItems.set(key, value),
-      deleteItem: async (key) => void secureItems.delete(key),
-    },
+    secureStore,
     deviceStatus: createFakeDeviceStatus(apiUrl !== undefined),
     dialogs: createFakeDialogs(),
     locator: {
@@ -46,7 +44,7 @@ export function createTestServices(apiUrl?: string) {
     },
     notifier: createFakeNotifier(),
     photoPicker: createFakePhotoPicker(),
-    billing: createUnavailableBilling(),
+    billing: createFakeBilling(secureStore, buildEntitlement()),
     exactAlarms: UNRESTRICTED_EXACT_ALARMS,
     rodWidgets: createFakeRodWidgets(),
     watchConnection: createFakeWatchConnection(),

@@ -1,46 +1,49 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BrandMark } from '../../src/components/common/BrandMark';
 import { EmptyState } from '../../src/components/common/EmptyState';
-import { IconButton } from '../../src/components/common/IconButton';
 import { QueryView } from '../../src/components/common/QueryView';
 import { ScreenContainer } from '../../src/components/common/ScreenContainer';
-import { TabHeader } from '../../src/components/common/TabHeader';
-import { SessionCard } from '../../src/components/session/SessionCard';
-import { useHomeOverview } from '../../src/hooks/useSessions';
+import { ActiveSessionCard } from '../../src/components/home/ActiveSessionCard';
+import { HomeHeader } from '../../src/components/home/HomeHeader';
+import { LastSessionSection } from '../../src/components/home/LastSessionSection';
+import { SessionConflictCard } from '../../src/components/live/SessionConflictCard';
+import { DraftNotice } from '../../src/components/setup/DraftNotice';
+import { NewSessionButton } from '../../src/components/setup/NewSessionButton';
+import { SessionStartActions } from '../../src/components/setup/SessionStartActions';
+import { useHomeOverview, type HomeOverview } from '../../src/hooks/useSessions';
 
 export default function HomeScreen(): ReactElement {
-  const { t } = useTranslation();
   const overviewQuery = useHomeOverview();
 
   return (
-    <ScreenContainer
-      edges={['top']}
-      header={
-        <TabHeader
-          title={t('common.appName')}
-          leading={<BrandMark />}
-          actions={
-            <IconButton
-              icon="settings-outline"
-              variant="outline"
-              label={t('home.settings')}
-              onPress={() => router.navigate('/settings')}
-            />
-          }
-        />
-      }
-    >
-      <QueryView query={overviewQuery}>
-        {({ lastSession }) =>
-          lastSession ? (
-            <SessionCard summary={lastSession} />
-          ) : (
-            <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
-          )
-        }
-      </QueryView>
+    <ScreenContainer edges={['top']} header={<HomeHeader />}>
+      <QueryView query={overviewQuery}>{(overview) => <HomeContent {...overview} />}</QueryView>
     </ScreenContainer>
+  );
+}
+
+function HomeContent({ liveSessions, lastSession }: HomeOverview): ReactElement {
+  if (liveSessions.length === 0 && lastSession === null) return <EmptyHome />;
+
+  return (
+    <>
+      <SessionConflictCard />
+      {liveSessions.map((liveSession) => (
+        <ActiveSessionCard key={liveSession.session.id} liveSession={liveSession} />
+      ))}
+      <SessionStartActions />
+      {lastSession && <LastSessionSection summary={lastSession} />}
+    </>
+  );
+}
+
+function EmptyHome(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
+      <DraftNotice />
+      <NewSessionButton />
+    </>
   );
 }

@@ -3,10 +3,12 @@ import { createAlarmPlayer } from '../../src/platform/alarm';
 import { subscribeToForeground } from '../../src/platform/deviceStatus';
 import { portableServices } from '../../src/platform/portableServices';
 import { registerApp } from '../../src/platform/registerApp';
-import { createUnavailableBilling } from '../../src/platform/unavailableBilling';
 import { UNRESTRICTED_EXACT_ALARMS } from '../../src/services/exactAlarms';
+import type { Services } from '../../src/services/services';
 import { NULL_WATCH_CONNECTION } from '../../src/services/watchConnection';
 import { getDevelopmentApiUrl } from '../apiUrl';
+import { addFakeBilling } from '../billing/addFakeBilling';
+import { showBillingMenu } from './billingMenu';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserConnectivity } from './connectivity';
 import { browserDialogs, showSiteSettingsHint } from './dialogs';
@@ -14,7 +16,7 @@ import { createBrowserNotifier } from './notifier';
 import { getBrowserPhotoStore } from './photoStore';
 import { browserSecureStore } from './secureStore';
 
-registerApp({
+const services: Omit<Services, 'billing'> = {
   ...portableServices,
   // Browser tests set this key to their own server's address.
   apiUrl: localStorage.getItem('bankstick.dev.apiUrl') ?? getDevelopmentApiUrl(location.hostname),
@@ -25,9 +27,10 @@ registerApp({
   deviceStatus: { ...browserConnectivity, subscribeToForeground },
   dialogs: browserDialogs,
   notifier: createBrowserNotifier(),
-  billing: createUnavailableBilling(),
   exactAlarms: UNRESTRICTED_EXACT_ALARMS,
   rodWidgets: { publishTimeline: () => Promise.resolve() },
   watchConnection: NULL_WATCH_CONNECTION,
   DateTimePicker: BrowserDateTimePicker,
-});
+};
+
+registerApp(addFakeBilling(services, showBillingMenu));

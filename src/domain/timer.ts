@@ -22,6 +22,11 @@ export function getTimerStatus(timer: RodTimer, now: number): TimerStatus {
   return hasReachedZero ? 'expired' : timer.timerState;
 }
 
+/** True while the timer is running, paused or expired. */
+export function isInWater(timer: RodTimer): boolean {
+  return timer.timerEndsAt !== null || timer.timerState === 'paused';
+}
+
 /** Returns `rod` as it reads at `now`. Expiry is never written, so a stored state can be stale. */
 export function resolveTimer<T extends RodTimer>(rod: T, now: number): T {
   if (rod.timerEndsAt === null) return rod;
@@ -61,8 +66,7 @@ export function pauseTimer<T extends TimedRod>(rod: T, now: number): T {
 
 /** Leaves an idle or already stopped timer unchanged. */
 export function stopTimer<T extends TimedRod>(rod: T): T {
-  if (rod.timerEndsAt === null && rod.timerState !== 'paused') return rod;
-  return { ...rod, ...STOPPED_TIMER };
+  return isInWater(rod) ? { ...rod, ...STOPPED_TIMER } : rod;
 }
 
 export function resetTimer<T extends TimedRod>(rod: T): T {

@@ -1,4 +1,6 @@
 import { cancelAllAlerts, startAlertScheduling } from '../alerts/alertScheduling';
+import { startEntitlementRefresh } from '../billing/entitlementRefresh';
+import { clearRodSnapshot, startSnapshotPublishing } from '../rodSnapshot/snapshotPublishing';
 import type { AccountContext } from './accountContext';
 import type { StopTask } from './startEventTask';
 
@@ -15,7 +17,9 @@ export function startBackgroundTasks(context: AccountContext): () => Promise<voi
     services.deviceStatus.subscribeToConnectivity((isOnline) => {
       if (isOnline) events.emit('reconnected');
     }),
+    startEntitlementRefresh(context),
     startAlertScheduling(context),
+    startSnapshotPublishing(context),
   ];
 
   return async () => {
@@ -26,4 +30,5 @@ export function startBackgroundTasks(context: AccountContext): () => Promise<voi
 /** Removes what the tasks published outside the app. */
 export async function clearPublishedState(context: AccountContext): Promise<void> {
   await cancelAllAlerts(context).catch(context.services.reportError);
+  await clearRodSnapshot(context).catch(context.services.reportError);
 }

@@ -6,3 +6,10 @@ export async function requestAlertPermission({ services, events }: AccountContex
   await services.notifier.requestPermission();
   events.emit('permissionChanged');
 }
+
+/** Shows the system prompt while that is possible, and the system settings afterwards. */
+export async function enableAlerts(context: AccountContext): Promise<void> {
+  const { notifier, openSystemSettings } = context.services;
+  if ((await notifier.getPermission()) === 'denied') openSystemSettings();
+  else await requestAlertPermission(context);
+}

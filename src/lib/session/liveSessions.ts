@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+import { listControlledSessions } from '../../db/controlledSessions';
 import type { SqlExecutor } from '../../db/database';
 import { getLastActionTime } from '../../db/lastAction';
 import { getSessionSummary } from '../../db/sessionSummaries';
@@ -19,10 +21,12 @@ export interface LiveSession {
   lastActionAt: number;
 }
 
-/** Newest first. There are several only after two offline devices have each started one. */
+/** Returns the running sessions, those that this device controls first. */
 export async function listLiveSessions({ database }: AccountContext): Promise<LiveSession[]> {
   const sessions = await listRunningSessions(database);
-  return Promise.all(sessions.map((session) => loadLiveSession(database, session)));
+  const controlledIds = (await listControlledSessions(database)).map(({ id }) => id);
+  const sortedSessions = sort(sessions, ({ id }) => (controlledIds.includes(id) ? 0 : 1));
+  return Promise.all(sortedSessions.map((session) => loadLiveSession(database, session)));
 }
 
 export async function loadLiveSession(

@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { useAlertResponses } from '../../hooks/useAlertResponses';
+import { useAreNotificationsOff } from '../../hooks/useAreNotificationsOff';
+import { InAppAlertBanner } from './InAppAlertBanner';
+
+/** Handles timer alerts on whichever screen is open. */
+export function AlertHost(): ReactElement | null {
+  useAlertResponses();
+  return useAreNotificationsOff() ? <InAppAlertBanner /> : null;
+}

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SessionSummary } from '../../domain/sessionSummary';
+import { SectionHeader } from '../common/SectionHeader';
+import { SessionCard } from '../session/SessionCard';
+
+export function LastSessionSection({ summary }: { summary: SessionSummary }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader
+        label={t('home.lastSession')}
+        action={{ label: t('tabs.history'), onPress: () => router.navigate('/history') }}
+      />
+      <SessionCard summary={summary} />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../constants/theme';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLogMutation } from '../../hooks/useLogMutation';
+import type { RecentBite } from '../../hooks/useRodControls';
+import { joinParts } from '../../i18n/formats/joinParts';
+import { setBiteOutcome, undoBite } from '../../lib/session/followUpActions';
+import { Button } from '../common/Button';
+import { BottomPanel } from './BottomPanel';
+
+interface BitePanelProps extends RecentBite {
+  onReelIn: () => void;
+  onClose: () => void;
+}
+
+export function BitePanel({ rod, bite, onReelIn, onClose }: BitePanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const undo = useLogMutation(undoBite);
+  const outcomeChange = useLogMutation(setBiteOutcome);
+
+  function saveOutcome(outcome: 'missed' | 'lost'): void {
+    outcomeChange.mutate({ biteId: bite.id, outcome }, { onSuccess: onClose });
+  }
+
+  const actions = [
+    { label: t('live.missed'), onPress: (): void => saveOutcome('missed') },
+    { label: t('live.lost'), onPress: (): void => saveOutcome('lost') },
+    { label: t('live.reelIn'), onPress: onReelIn },
+  ];
+
+  return (
+    <BottomPanel
+      rodColour={rod.colour}
+      message={joinParts(t('live.biteSaved', { rodName: rod.name }), formatTime(bite.at))}
+      isBusy={undo.isPending}
+      onUndo={() => undo.mutate(bite.id, { onSuccess: onClose })}
+      onClose={onClose}
+    >
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <Button
+            key={action.label}
+            {...action}
+            variant="outline"
+            isCompact
+            style={styles.button}
+          />
+        ))}
+      </View>
+    </BottomPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  button: { flexGrow: 1, minHeight: sizes.control, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLogMutation } from '../../hooks/useLogMutation';
+import type { RecentTimerChange } from '../../hooks/useRodControls';
+import { undoTimerChange } from '../../lib/session/followUpActions';
+import { BottomPanel } from './BottomPanel';
+
+interface UndoPanelProps extends RecentTimerChange {
+  onClose: () => void;
+}
+
+export function UndoPanel({ type, change, onClose }: UndoPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const undo = useLogMutation(undoTimerChange);
+  const rod = change.previousRod;
+
+  return (
+    <BottomPanel
+      rodColour={rod.colour}
+      message={t(`live.timerChanged.${type}`, { rodName: rod.name })}
+      isBusy={undo.isPending}
+      onUndo={() => undo.mutate(change, { onSuccess: onClose })}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import type { Rod } from '../../domain/records';
+import { getRemainingFraction } from '../../domain/timer';
+import { useClockValue } from '../../hooks/useClockValue';
+import { ProgressBar } from '../common/ProgressBar';
+
+export function RodProgress({ rod }: { rod: Rod }): ReactElement {
+  const progress = useClockValue((now) => getRemainingFraction(rod, now));
+  return <ProgressBar progress={rod.timerState === 'idle' ? 0 : progress} color={rod.colour} />;
+}

@@ -1,0 +1,70 @@
+import type { Bite, Rod } from '../domain/records';
+import { MINUTE_MS, SECOND_MS } from '../domain/time';
+import type { TimerCommandType } from '../domain/timerCommands';
+import { applyRodCommand, type RodCommandResult } from '../lib/session/applyRodCommand';
+import type { TimerChange } from '../lib/session/timerChanges';
+import { useServices } from '../services/ServicesContext';
+import { useDoubleTapFilter } from './useDoubleTapFilter';
+import { useExpiringState } from './useExpiringState';
+import { useLogMutation } from './useLogMutation';
+
+export type CardCommandType = TimerCommandType | 'bite';
+
+export interface RecentBite {
+  rod: Rod;
+  bite: Bite;
+}
+
+export interface RecentTimerChange {
+  type: Exclude<TimerCommandType, 'pause'>;
+  change: TimerChange;
+}
+
+interface RodControls {
+  sendCommand: (rod: Rod, type: CardCommandType) => void;
+  /** The result of the last command, for as long as it offers follow-up actions. */
+  recentBite: RecentBite | null;
+  recentTimerChange: RecentTimerChange | null;
+  clearResult: () => void;
+}
+
+const UNDO_TIMEOUT_MS = 8 * SECOND_MS;
+
+/** Long enough to play a fish before the outcome is known. */
+const BITE_OUTCOME_TIMEOUT_MS = 10 * MINUTE_MS;
+
+export function useRodControls(): RodControls {
+  const { playHaptic } = useServices();
+  const rodCommand = useLogMutation(applyRodCommand);
+  const isDoubleTap = useDoubleTapFilter();
+  const [recentBite, setRecentBite] = useExpiringState<RecentBite>(BITE_OUTCOME_TIMEOUT_MS);
+  const [recentTimerChange, setRecentTimerChange] =
+    useExpiringState<RecentTimerChange>(UNDO_TIMEOUT_MS);
+
+  function clearResult(): void {
+    setRecentBite(null);
+    setRecentTimerChange(null);
+  }
+
+  function showResult(rod: Rod, type: CardCommandType, result: RodCommandResult): void {
+    clearResult();
+    playHaptic(type === 'bite' ? 'success' : 'selection');
+    if (result.status === 'biteSaved') setRecentBite({ rod, bite: result.bite });
+    if (result.status !== 'timerChanged' || type === 'bite' || type === 'pause') return;
+    // Pause and resume undo each other.
+    const isResume = type === 'start' && result.change.openedCastId === null;
+    if (!isResume) setRecentTimerChange({ type, change: result.change });
+  }
+
+  function sendCommand(rod: Rod, type: CardCommandType): void {
+    // Start and Pause are one button, so a double tap on it would send both.
+    const controlName = type === 'pause' ? 'start' : type;
+    if (isDoubleTap(`${rod.id}/${controlName}`)) return;
+    rodCommand.mutate(
+      { type, rodId: rod.id },
+      { onSuccess: (result) => showResult(rod, type, result) },
+    );
+  }
+
+  return { sendCommand, recentBite, recentTimerChange, clearResult };
+}
