@@ -1,12 +1,16 @@
 import { alerts } from './alerts';
 import { auth } from './auth';
+import { billing } from './billing';
 import { common } from './common';
 import { errors } from './errors';
+import { filters } from './filters';
 import { fishingTypes } from './fishingTypes';
 import { formats } from './formats';
+import { history } from './history';
 import { home } from './home';
 import { live } from './live';
 import { map } from './map';
+import { preferences } from './preferences';
 import { setup } from './setup';
 import { species } from './species';
 import { spots } from './spots';
@@ -16,13 +20,17 @@ import { widgets } from './widgets';
 export const en = {
   alerts,
   auth,
+  billing,
   common,
   errors,
+  filters,
   fishingTypes,
   formats,
+  history,
   home,
   live,
   map,
+  preferences,
   setup,
   species,
   spots,
