@@ -1,6 +1,7 @@
 import { alerts } from './alerts';
 import { auth } from './auth';
 import { billing } from './billing';
+import { catches } from './catches';
 import { common } from './common';
 import { errors } from './errors';
 import { filters } from './filters';
@@ -11,6 +12,7 @@ import { home } from './home';
 import { live } from './live';
 import { map } from './map';
 import { preferences } from './preferences';
+import { sessionDetail } from './sessionDetail';
 import { setup } from './setup';
 import { species } from './species';
 import { spots } from './spots';
@@ -21,6 +23,7 @@ export const en = {
   alerts,
   auth,
   billing,
+  catches,
   common,
   errors,
   filters,
@@ -31,6 +34,7 @@ export const en = {
   live,
   map,
   preferences,
+  sessionDetail,
   setup,
   species,
   spots,
