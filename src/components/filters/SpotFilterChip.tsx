@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFishedSpots } from '../../hooks/useFishedSpots';
+import { useFormatter } from '../../hooks/useFormatter';
+import { joinParts } from '../../i18n/formats/joinParts';
+import { Chip } from '../common/Chip';
+import { OptionSheet } from '../common/OptionSheet';
+
+interface SpotFilterChipProps {
+  /** Null selects every spot. */
+  spotId: string | null;
+  onChange: (spotId: string | null) => void;
+}
+
+export function SpotFilterChip({ spotId, onChange }: SpotFilterChipProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { data: spots = [] } = useFishedSpots();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const options = [
+    { value: null, label: t('filters.allSpots') },
+    ...spots.map(({ id, name, deleted, lastFishedAt, utcOffsetMinutes }) => ({
+      value: id,
+      label: name,
+      description: joinParts(
+        deleted ? t('filters.deletedSpot') : null,
+        t('filters.lastFished', {
+          date: formatDate(lastFishedAt, 'dayWithYear', utcOffsetMinutes),
+        }),
+      ),
+    })),
+  ];
+  // The selected spot leaves the options when its last session is deleted.
+  const label = options.find(({ value }) => value === spotId)?.label ?? t('filters.spotTitle');
+
+  return (
+    <>
+      <Chip
+        label={label}
+        aria-label={t('filters.spotLabel', { name: label })}
+        trailingIcon="chevron-down"
+        isSelected={spotId !== null}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <OptionSheet
+          title={t('filters.spotTitle')}
+          options={options}
+          value={spotId}
+          onChange={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
