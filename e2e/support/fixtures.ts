@@ -1,9 +1,22 @@
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 import assert from 'node:assert/strict';
 import { signInTestAccount } from '../../dev/backend/testLogin';
+import {
+  createPresetEntitlement,
+  getStoreAccountKey,
+  type StoreAccount,
+  type StoreBehaviour,
+  type SubscriptionPreset,
+} from '../../dev/billing/storeAccount';
 import { seedAccount } from '../../dev/sampleData/seedAccount';
 import type { Credentials } from '../../src/lib/auth/credentials';
 import { waitForSampleSeason } from './waitForSampleSeason';
+
+/** The fake store's state for signed-in pages. Set with `test.use`. */
+interface Options {
+  subscription: SubscriptionPreset;
+  storeBehaviour: StoreBehaviour;
+}
 
 interface Fixtures {
   apiUrl: string;
@@ -11,6 +24,8 @@ interface Fixtures {
   credentials: Credentials;
   /** Connects a context to the test server, and fails the test if one of its pages throws. */
   prepareDevice: (context: BrowserContext) => Promise<void>;
+  /** Signs the page's context in without the UI, and opens Home. */
+  openSignedIn: (page: Page) => Promise<Page>;
   /** `page`, open on Home in an empty account. */
   signedInPage: Page;
   /** `page`, open on Home after the sample season has synced to it. */
@@ -25,16 +40,20 @@ function getServerUrl(variableName: 'E2E_APP_URL' | 'E2E_API_URL'): string {
   return url;
 }
 
-/** Stores `credentials` once, not on every load, so that a sign-out survives a reload. */
-async function openSignedIn(page: Page, credentials: Credentials): Promise<Page> {
-  const localStorage = [{ name: 'bankstick.credentials', value: JSON.stringify(credentials) }];
+/** Writes `items` once, not on every load, so that a sign-out or a purchase survives a reload. */
+function setLocalStorage(context: BrowserContext, items: Record<string, object>): Promise<void> {
+  const localStorage = Object.entries(items).map(([name, item]) => ({
+    name,
+    value: JSON.stringify(item),
+  }));
   const origins = [{ origin: getServerUrl('E2E_APP_URL'), localStorage }];
-  await page.context().setStorageState({ cookies: [], origins });
-  await page.goto('/');
-  return page;
+  return context.setStorageState({ cookies: [], origins });
 }
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<Options & Fixtures>({
+  subscription: ['active', { option: true }],
+  storeBehaviour: ['normal', { option: true }],
+
   baseURL: ({}, provide) => provide(getServerUrl('E2E_APP_URL')),
   apiUrl: ({}, provide) => provide(getServerUrl('E2E_API_URL')),
   credentials: async ({ apiUrl }, provide) => provide(await signInTestAccount(apiUrl)),
@@ -56,19 +75,32 @@ export const test = baseTest.extend<Fixtures>({
     await provide(context);
   },
 
-  signedInPage: async ({ page, credentials }, provide) =>
-    provide(await openSignedIn(page, credentials)),
+  openSignedIn: ({ credentials, subscription, storeBehaviour }, provide) =>
+    provide(async (page) => {
+      const storeAccount: StoreAccount = {
+        entitlement: createPresetEntitlement(subscription, Date.now()),
+        behaviour: storeBehaviour,
+      };
+      await setLocalStorage(page.context(), {
+        'bankstick.credentials': credentials,
+        [getStoreAccountKey(credentials.user.email)]: storeAccount,
+      });
+      await page.goto('/');
+      return page;
+    }),
 
-  samplePage: async ({ page, apiUrl, credentials }, provide) => {
+  signedInPage: async ({ page, openSignedIn }, provide) => provide(await openSignedIn(page)),
+
+  samplePage: async ({ page, apiUrl, credentials, openSignedIn }, provide) => {
     await seedAccount(apiUrl, credentials);
-    await Promise.all([waitForSampleSeason(page), openSignedIn(page, credentials)]);
+    await Promise.all([waitForSampleSeason(page), openSignedIn(page)]);
     await provide(page);
   },
 
-  openSecondDevice: async ({ browser, credentials, prepareDevice }, provide) => {
+  openSecondDevice: async ({ browser, openSignedIn, prepareDevice }, provide) => {
     const context = await browser.newContext();
     await prepareDevice(context);
-    await provide(async () => openSignedIn(await context.newPage(), credentials));
+    await provide(async () => openSignedIn(await context.newPage()));
     await context.close();
   },
 });
