@@ -1,6 +1,7 @@
 import type { Rod } from '../../src/domain/records';
+import type { RodSnapshot } from '../../src/domain/rodSnapshot';
 import { MINUTE_MS } from '../../src/domain/time';
-import { buildWidgetTimeline } from '../../src/domain/widgetTimeline';
+import { buildWidgetTimeline, type WidgetTimeline } from '../../src/domain/widgetTimeline';
 import { createI18n } from '../../src/i18n/createI18n';
 import { createFormatter, type DisplaySettings } from '../../src/i18n/formatter';
 import { buildRodSnapshot, type SnapshotSource } from '../../src/lib/rodSnapshot/buildRodSnapshot';
@@ -23,7 +24,7 @@ export function buildRunningRods(rodCount: number): Rod[] {
 export function buildTestSnapshot(
   source: Partial<SnapshotSource>,
   settings: Partial<DisplaySettings> = {},
-) {
+): RodSnapshot {
   const { locale = 'en', unitWeight = 'kg', unitDistance = 'm' } = settings;
   const summary = { spotName: 'North Bank', sector: 'Peg 4', catchCount: 2 };
   return buildRodSnapshot(
@@ -32,6 +33,6 @@ export function buildTestSnapshot(
   );
 }
 
-export function buildTestTimeline(rods: Rod[], now = NOW) {
+export function buildTestTimeline(rods: Rod[], now = NOW): WidgetTimeline {
   return buildWidgetTimeline(buildTestSnapshot({ rods }), now);
 }

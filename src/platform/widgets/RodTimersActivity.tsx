@@ -1,4 +1,4 @@
-import { Circle, HStack, ProgressView, Spacer, Text, VStack } from '@expo/ui/swift-ui';
+import { Capsule, Circle, HStack, ProgressView, Spacer, Text, VStack } from '@expo/ui/swift-ui';
 import {
   accessibilityElement,
   activityBackgroundTint,
@@ -83,6 +83,23 @@ export function RodTimersActivity(
       <Text modifiers={secondaryText}>{statusLabel}</Text>
     );
 
+  const renderCapsule = (width: number, height: number): ReactElement => (
+    <Capsule modifiers={[foregroundStyle(palette.accent), frame({ width, height })]} />
+  );
+
+  const brandMark = (
+    <VStack spacing={0}>
+      {renderCapsule(16, 1.5)}
+      <HStack alignment="top" spacing={1.5}>
+        {[6, 2, 7].map((lineHeight) => (
+          <VStack key={lineHeight} spacing={0}>
+            {renderCapsule(0.7, lineHeight)}
+            {renderCapsule(3, 6)}
+          </VStack>
+        ))}
+      </HStack>
+    </VStack>
+  );
   const rows = content.rows.map((row, index) => (
     <HStack key={index} spacing={8} modifiers={[accessibilityElement('combine')]}>
       {renderName(row, 16)}
@@ -106,7 +123,8 @@ export function RodTimersActivity(
         spacing={6}
         modifiers={[lineLimit(1), padding({ all: 14 }), activityBackgroundTint(palette.card)]}
       >
-        <HStack>
+        <HStack spacing={8}>
+          {brandMark}
           {title}
           <Spacer />
           {totals}

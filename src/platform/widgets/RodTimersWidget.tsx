@@ -9,6 +9,7 @@ import {
   minimumScaleFactor,
   monospacedDigit,
   multilineTextAlignment,
+  padding,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
@@ -36,11 +37,12 @@ export function RodTimersWidget(
     );
   }
 
+  const isSmall = environment.widgetFamily === 'systemSmall';
   const isMedium = environment.widgetFamily === 'systemMedium';
   const isLockScreen = environment.widgetFamily === 'accessoryRectangular';
-  const hasFourRows = content.rows.length === 4;
-  const compactFontSize = isLockScreen && hasFourRows ? 11 : 13;
-  const fontSize = isMedium ? 16 : compactFontSize;
+  const fontSize = isMedium ? 16 : 13;
+  const compactRowSpacing = isMedium ? 5 : 1;
+  const rowSpacing = content.rows.length === 3 ? 10 : compactRowSpacing;
 
   const renderStrong = (text: string, size: number): ReactElement => (
     <Text modifiers={[font({ size, weight: 'bold' }), lineLimit(1)]}>{text}</Text>
@@ -52,16 +54,13 @@ export function RodTimersWidget(
     </Text>
   );
 
-  const renderClock = ({ clock, colour }: WidgetRow): ReactElement => {
-    // A ticking Text takes all the width that it is offered, so its frame is fixed.
+  const renderClock = ({ clock, colour }: WidgetRow, size: number): ReactElement => {
     const modifiers = [
-      font({ size: fontSize, weight: 'heavy' }),
       monospacedDigit(),
+      font({ size, weight: 'heavy' }),
       foregroundStyle(clock.mode === 'overtime' ? colour : palette.textPrimary),
-      multilineTextAlignment('trailing'),
       lineLimit(1),
-      minimumScaleFactor(0.7),
-      frame({ width: fontSize * 4.2, alignment: 'trailing' }),
+      minimumScaleFactor(0.6),
     ];
     if (clock.mode === 'fixed') return <Text modifiers={modifiers}>{clock.text}</Text>;
     return <Text date={new Date(clock.endsAt)} dateStyle="timer" modifiers={modifiers} />;
@@ -83,20 +82,50 @@ export function RodTimersWidget(
     );
   };
 
+  // A ticking Text takes all the width that it is offered, so its column has a fixed one.
+  const clockColumn = [
+    multilineTextAlignment('trailing'),
+    frame({ width: fontSize * 4.2, alignment: 'trailing' }),
+  ];
+
   const renderRow = (row: WidgetRow, index: number): ReactElement => (
-    <HStack key={index} spacing={isMedium ? 8 : 4} modifiers={[accessibilityElement('combine')]}>
-      {renderMarker(row)}
-      <VStack
-        alignment="leading"
-        spacing={-1}
-        modifiers={[frame({ maxWidth: Infinity, alignment: 'leading' })]}
-      >
-        {renderStrong(row.name, fontSize)}
-        {!isMedium && !isLockScreen && renderSecondary(row.statusLabel, 10)}
-      </VStack>
-      {isMedium && renderSecondary(row.statusLabel, 13)}
-      {renderClock(row)}
-    </HStack>
+    <VStack
+      key={index}
+      alignment="leading"
+      spacing={-1}
+      modifiers={[accessibilityElement('combine')]}
+    >
+      <HStack spacing={isMedium ? 8 : 4}>
+        {renderMarker(row)}
+        <HStack modifiers={[frame({ maxWidth: Infinity, alignment: 'leading' })]}>
+          {renderStrong(row.name, fontSize)}
+        </HStack>
+        {isMedium && renderSecondary(row.statusLabel, 13)}
+        <HStack modifiers={clockColumn}>{renderClock(row, fontSize)}</HStack>
+      </HStack>
+      {isSmall && (
+        <HStack modifiers={[padding({ leading: 12 })]}>
+          {renderSecondary(row.statusLabel, 10)}
+        </HStack>
+      )}
+    </VStack>
+  );
+
+  const renderLargeRow = (row: WidgetRow, index: number): ReactElement => (
+    <VStack
+      key={index}
+      alignment="leading"
+      spacing={0}
+      modifiers={[accessibilityElement('combine')]}
+    >
+      <HStack spacing={4}>
+        {renderMarker(row)}
+        {renderStrong(row.name, 13)}
+        <Spacer minLength={0} />
+        {renderSecondary(row.statusLabel, isMedium ? 13 : 10)}
+      </HStack>
+      {renderClock(row, content.rows.length === 1 ? 42 : 26)}
+    </VStack>
   );
 
   const header = (
@@ -124,12 +153,14 @@ export function RodTimersWidget(
       {renderStrong(content.overflowLabel, fontSize)}
     </HStack>
   ) : (
-    <VStack
-      spacing={hasFourRows && !isMedium ? 1 : 6}
-      modifiers={[frame({ maxHeight: Infinity, alignment: 'top' })]}
-    >
+    <VStack spacing={0}>
       {header}
-      {content.rows.map(renderRow)}
+      <VStack
+        spacing={rowSpacing}
+        modifiers={[frame({ maxHeight: Infinity, alignment: 'bottom' })]}
+      >
+        {content.rows.map(content.rows.length <= 2 ? renderLargeRow : renderRow)}
+      </VStack>
     </VStack>
   );
 
