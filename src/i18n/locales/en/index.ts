@@ -9,6 +9,7 @@ import { fishingTypes } from './fishingTypes';
 import { formats } from './formats';
 import { history } from './history';
 import { home } from './home';
+import { legal } from './legal';
 import { live } from './live';
 import { map } from './map';
 import { preferences } from './preferences';
@@ -31,6 +32,7 @@ export const en = {
   formats,
   history,
   home,
+  legal,
   live,
   map,
   preferences,
