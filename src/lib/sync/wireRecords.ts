@@ -17,16 +17,18 @@ export function encodeRecord<Type extends RecordType>(
   record: RecordByType[Type],
   { version, updatedAt }: RecordVersion,
 ): WireRecord {
-  const encodedRecord: { id: string } = RECORD_CODECS[type].encode(record);
-  const { id, ...data } = encodedRecord;
-  const metadata = { type, id, version, updatedAt: instantCodec.encode(updatedAt) };
+  const codec: z.ZodType<RecordByType[Type], { id: string }> = RECORD_CODECS[type];
+  const { id, ...data } = codec.encode(record);
   // TypeScript cannot relate `type` to `data`. The type of RECORD_CODECS checks each pair.
-  return { ...metadata, deleted: false, data } as WireRecord;
+  return {
+    ...encodeSyncMeta({ type, id, version, updatedAt }),
+    deleted: false,
+    data,
+  } as WireRecord;
 }
 
-export function encodeTombstone({ type, id, version, updatedAt }: SyncMeta): WireRecord {
-  const metadata = { type, id, version, updatedAt: instantCodec.encode(updatedAt) };
-  return { ...metadata, deleted: true, data: null };
+export function encodeTombstone(syncMeta: SyncMeta): WireRecord {
+  return { ...encodeSyncMeta(syncMeta), deleted: true, data: null };
 }
 
 export function decodeRecord(wireRecord: WireRecord): VersionedRecord {
@@ -40,4 +42,13 @@ export function decodeRecord(wireRecord: WireRecord): VersionedRecord {
   const result = RECORD_CODECS[type].safeParse({ ...data, id });
   if (!result.success) throw new UnsupportedRecordError(wireRecord, z.prettifyError(result.error));
   return { type, id, version, updatedAt, record: result.data };
+}
+
+function encodeSyncMeta({
+  type,
+  id,
+  version,
+  updatedAt,
+}: SyncMeta): Omit<WireRecord, 'deleted' | 'data'> {
+  return { type, id, version, updatedAt: instantCodec.encode(updatedAt) };
 }

@@ -1,0 +1,43 @@
+import { getApiErrorCode } from '../../api/errors';
+import { pullRecords } from '../../api/sync';
+import type { SqlExecutor } from '../../db/database';
+import { queueAllPhotoUploads } from '../../db/photoFiles';
+import { markAllRecordsDirty } from '../../db/syncMeta';
+import { INITIAL_CURSOR, readSyncCursor, writeSyncCursor } from '../../db/syncProgress';
+import type { AccountContext } from '../account/accountContext';
+import { applyRemoteRecords } from './applyRemoteRecords';
+import { decodeRecord } from './wireRecords';
+
+export async function pullChanges(context: AccountContext, signal?: AbortSignal): Promise<void> {
+  try {
+    await pullPages(context, signal);
+  } catch (error) {
+    if (getApiErrorCode(error) !== 'stale_cursor') throw error;
+    await context.database.runTransaction(resetSyncProgress);
+    await pullPages(context, signal);
+  }
+}
+
+async function pullPages(
+  { api, database, events }: AccountContext,
+  signal?: AbortSignal,
+): Promise<void> {
+  let hasMore = true;
+  while (hasMore) {
+    const page = await pullRecords(api, await readSyncCursor(database), signal);
+    const remoteRecords = page.records.map(decodeRecord);
+    const appliedCount = await database.runTransaction(async (transaction) => {
+      await writeSyncCursor(transaction, page.cursor);
+      return applyRemoteRecords(transaction, remoteRecords);
+    });
+    if (appliedCount > 0) events.emit('recordsPulled');
+    hasMore = page.hasMore;
+  }
+}
+
+/** The server was restored from a backup, so it may lack anything that this device holds. */
+async function resetSyncProgress(transaction: SqlExecutor): Promise<void> {
+  await markAllRecordsDirty(transaction);
+  await queueAllPhotoUploads(transaction);
+  await writeSyncCursor(transaction, INITIAL_CURSOR);
+}
