@@ -9,7 +9,10 @@ import {
 } from './recordSchema.js';
 import type { PushResult } from './schemas.js';
 
-type Rejection = Extract<PushResult, { status: 'rejected' }>;
+/** A valid record, or the result for an invalid one. */
+export type BatchEntry = SyncRecord | Extract<PushResult, { status: 'rejected' }>;
+
+const compiledRecordSchema = z.compile(syncRecordSchema);
 
 const rejectedKeySchema = z
   .object({ type: z.string().catch(''), id: z.string().catch('') })
@@ -19,15 +22,15 @@ export function formatKey({ type, id }: RecordKey): string {
   return `${type}:${id}`;
 }
 
-export function parseRecord(input: unknown): SyncRecord | Rejection {
-  const { data: record, error } = syncRecordSchema.safeParse(input);
+export function parseRecord(input: unknown): BatchEntry {
+  const { data: record, error } = compiledRecordSchema.safeParse(input);
   if (error) {
     return { ...rejectedKeySchema.parse(input), status: 'rejected', reason: formatIssues(error) };
   }
   return record.deleted ? { ...record, version: TOMBSTONE_VERSION } : record;
 }
 
-export function isValidRecord(entry: SyncRecord | Rejection): entry is SyncRecord {
+export function isValidRecord(entry: BatchEntry): entry is SyncRecord {
   return !('status' in entry);
 }
 

@@ -1,4 +1,4 @@
-import type { RecordKey, SyncRecord } from './recordSchema.js';
+import type { SyncRecord } from './recordSchema.js';
 
 export function getSessionId({ data }: SyncRecord): string | null {
   return data && 'sessionId' in data ? data.sessionId : null;
@@ -8,21 +8,11 @@ export function getCatchId({ data }: SyncRecord): string | null {
   return data && 'catchId' in data ? data.catchId : null;
 }
 
-/** Returns the distinct sessions and catches that `records` delete or belong to. */
-export function listParentKeys(records: SyncRecord[]): RecordKey[] {
-  return [
-    ...listParentKeysOfType(records, 'session', getSessionId),
-    ...listParentKeysOfType(records, 'catch', getCatchId),
-  ];
-}
-
-function listParentKeysOfType(
-  records: SyncRecord[],
-  type: 'session' | 'catch',
-  getParentId: (record: SyncRecord) => string | null,
-): RecordKey[] {
+/** Returns the distinct ids of the parents of `parentType` that `records` delete or belong to. */
+export function listParentIds(records: SyncRecord[], parentType: 'session' | 'catch'): string[] {
+  const getParentId = parentType === 'session' ? getSessionId : getCatchId;
   const ids = records.map((record) =>
-    record.type === type && record.deleted ? record.id : getParentId(record),
+    record.type === parentType && record.deleted ? record.id : getParentId(record),
   );
-  return [...new Set(ids)].filter((id) => id !== null).map((id) => ({ type, id }));
+  return [...new Set(ids)].filter((id) => id !== null);
 }

@@ -1,9 +1,8 @@
 import type { Pool, PoolClient } from 'pg';
 
 import { getCatchId, getSessionId } from './parents.js';
-import { type RecordKey, type SyncRecord, TOMBSTONE_VERSION } from './recordSchema.js';
+import type { RecordKey, SyncRecord } from './recordSchema.js';
 
-export type RecordChange = RecordKey & { deleted: boolean };
 type SequencedRecord = SyncRecord & { changeSequence: number };
 
 const RECORD_COLUMNS = `
@@ -19,15 +18,18 @@ export async function upsertRecords(
   userId: string,
   records: SyncRecord[],
   lastSequence: number,
-): Promise<RecordChange[]> {
-  const { rows } = await client.query<RecordChange>({
+): Promise<RecordKey[]> {
+  const { rows } = await client.query<RecordKey>({
     name: 'upsert_records',
     text: `INSERT INTO records
              (user_id, type, id, version, updated_at, data, session_id, catch_id, change_sequence)
-           SELECT $1, type, id, version, updated_at, data, session_id, catch_id, $2 + ordinality
-           FROM unnest($3::text[], $4::uuid[], $5::integer[], $6::timestamptz[], $7::json[],
-                       $8::uuid[], $9::uuid[])
-             WITH ORDINALITY AS batch (type, id, version, updated_at, data, session_id, catch_id)
+           SELECT $1, type, id, version, to_timestamp(updated_at_ms / 1000),
+                  CASE WHEN json_typeof(data) <> 'null' THEN data END,
+                  session_id, catch_id, $2 + ordinality
+           FROM ROWS FROM (
+             unnest($3::text[], $4::uuid[], $5::integer[], $6::float8[], $7::uuid[], $8::uuid[]),
+             json_array_elements($9)
+           ) WITH ORDINALITY AS batch (type, id, version, updated_at_ms, session_id, catch_id, data)
            ON CONFLICT (user_id, type, id) DO UPDATE
            SET version = excluded.version,
                updated_at = excluded.updated_at,
@@ -36,74 +38,74 @@ export async function upsertRecords(
                catch_id = excluded.catch_id,
                change_sequence = excluded.change_sequence
            WHERE (excluded.version, excluded.updated_at) > (records.version, records.updated_at)
-           RETURNING type, id, data IS NULL AS deleted`,
+           RETURNING type, id`,
     values: [
       userId,
       lastSequence,
       records.map((record) => record.type),
       records.map((record) => record.id),
       records.map((record) => record.version),
-      records.map((record) => new Date(record.updatedAt).toISOString()),
-      records.map((record) => record.data && JSON.stringify(record.data)),
+      records.map((record) => Date.parse(record.updatedAt)),
       records.map(getSessionId),
       records.map(getCatchId),
+      JSON.stringify(records.map((record) => record.data)),
     ],
   });
   return rows;
 }
 
-/**
- * Turns the children of the deleted records among `parentKeys` into tombstones, and returns them.
- * Uses one change sequence after `lastSequence` for each.
- */
-export async function deleteOrphans(
+/** Returns those of `ids` whose record of `type` is a tombstone. */
+export async function listDeletedIds(
   client: PoolClient,
   userId: string,
-  parentKeys: RecordKey[],
-  lastSequence: number,
-): Promise<RecordChange[]> {
-  const { rows } = await client.query<RecordChange>(
-    `WITH deleted_parents AS (
-       SELECT type, id
-       FROM unnest($3::text[], $4::uuid[]) AS parent_keys (type, id)
-       JOIN records USING (type, id)
-       WHERE user_id = $1 AND data IS NULL
-     ),
-     orphans AS (
-       SELECT type, id, row_number() OVER () AS ordinality
-       FROM records
-       WHERE user_id = $1
-         AND (session_id = ANY (ARRAY(SELECT id FROM deleted_parents WHERE type = 'session'))
-           OR catch_id = ANY (ARRAY(SELECT id FROM deleted_parents WHERE type = 'catch')))
-     )
-     UPDATE records
-     SET version = $5, updated_at = now(), data = NULL, session_id = NULL, catch_id = NULL,
-         change_sequence = $2 + orphans.ordinality
-     FROM orphans
-     WHERE records.user_id = $1 AND records.type = orphans.type AND records.id = orphans.id
-     RETURNING records.type, records.id, true AS deleted`,
-    [
-      userId,
-      lastSequence,
-      parentKeys.map((key) => key.type),
-      parentKeys.map((key) => key.id),
-      TOMBSTONE_VERSION,
-    ],
+  type: RecordKey['type'],
+  ids: string[],
+): Promise<string[]> {
+  if (ids.length === 0) {
+    return [];
+  }
+  const { rows } = await client.query<{ id: string }>(
+    'SELECT id FROM records WHERE user_id = $1 AND type = $2 AND id = ANY ($3) AND data IS NULL',
+    [userId, type, ids],
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function listChildKeys(
+  client: PoolClient,
+  userId: string,
+  sessionIds: string[],
+  catchIds: string[],
+): Promise<RecordKey[]> {
+  if (sessionIds.length === 0 && catchIds.length === 0) {
+    return [];
+  }
+  const { rows } = await client.query<RecordKey>(
+    `SELECT type, id
+     FROM records
+     WHERE user_id = $1 AND (session_id = ANY ($2) OR catch_id = ANY ($3))`,
+    [userId, sessionIds, catchIds],
   );
   return rows;
 }
 
+/**
+ * Returns the records that have any type and any id of `keys`. A join on exact keys is planned as a
+ * quadratic nested loop when the table statistics predate the user's first sync.
+ */
 export async function listRecordsByKey(
   client: PoolClient,
   userId: string,
   keys: RecordKey[],
 ): Promise<SyncRecord[]> {
+  if (keys.length === 0) {
+    return [];
+  }
   const { rows } = await client.query<SyncRecord>(
     `SELECT ${RECORD_COLUMNS}
-     FROM unnest($2::text[], $3::uuid[]) AS keys (type, id)
-     JOIN records USING (type, id)
-     WHERE user_id = $1`,
-    [userId, keys.map((key) => key.type), keys.map((key) => key.id)],
+     FROM records
+     WHERE user_id = $1 AND type = ANY ($2) AND id = ANY ($3)`,
+    [userId, [...new Set(keys.map((key) => key.type))], keys.map((key) => key.id)],
   );
   return rows;
 }
@@ -114,12 +116,14 @@ export async function listChangedRecords(
   sinceSequence: number,
   limit: number,
 ): Promise<SequencedRecord[]> {
+  // The subquery hides the limit from the planner, which then reads the index in order. Otherwise
+  // it sorts all remaining rows for every page whenever it underestimates the user's row count.
   const { rows } = await pool.query<SequencedRecord>(
     `SELECT ${RECORD_COLUMNS}, change_sequence::float8 AS "changeSequence"
      FROM records
      WHERE user_id = $1 AND change_sequence > $2
      ORDER BY change_sequence
-     LIMIT $3`,
+     LIMIT (SELECT $3::integer)`,
     [userId, sinceSequence, limit],
   );
   return rows;
