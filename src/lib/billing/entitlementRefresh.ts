@@ -18,20 +18,33 @@ export function startEntitlementRefresh(context: AccountContext): StopTask {
 
 /** Caches and returns the store's entitlement. A failed or slow call rejects and changes nothing. */
 export async function refreshEntitlement(
-  { database, events, services }: AccountContext,
+  context: AccountContext,
   signal?: AbortSignal,
 ): Promise<Entitlement | null> {
   // Read first, so that an unchanged response arriving after a purchase cannot overwrite it.
-  const cachedEntitlement = await readEntitlement(database);
-  const entitlement = await pTimeout(services.billing.getEntitlement(), {
+  const cachedEntitlement = await readEntitlement(context.database);
+  const entitlement = await pTimeout(context.services.billing.getEntitlement(), {
     milliseconds: STORE_QUERY_TIMEOUT_MS,
     signal,
   });
-  if (isSameEntitlement(entitlement, cachedEntitlement)) return entitlement;
+  if (!isSameEntitlement(entitlement, cachedEntitlement)) {
+    await cacheEntitlement(context, entitlement);
+  }
+  return entitlement;
+}
 
+export async function cacheEntitlement(
+  { database, events }: AccountContext,
+  entitlement: Entitlement | null,
+): Promise<void> {
   await writeEntitlement(database, entitlement);
   events.emit('entitlementChanged');
-  return entitlement;
+}
+
+/** Returns the store's entitlement, or the cached one if the store does not answer. */
+export async function loadEntitlement(context: AccountContext): Promise<Entitlement | null> {
+  await refreshEntitlement(context).catch(context.services.reportError);
+  return readEntitlement(context.database);
 }
 
 function isSameEntitlement(first: Entitlement | null, second: Entitlement | null): boolean {

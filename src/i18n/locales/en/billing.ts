@@ -2,13 +2,16 @@ export const billing = {
   headlines: {
     trialOffer: 'Your first month is free',
     subscribe: 'Every rod timed, every fish logged',
-    renew: 'Pick up where you left off',
+    expired: 'Pick up where you left off',
     trial_one: '{{count}} day left in your free month',
     trial_other: '{{count}} days left in your free month',
     active: 'Everything is unlocked',
   },
-  expiredMessage:
-    'Your subscription ended on {{date}}. Your log is safe, and you can still read it.',
+  messages: {
+    trial: 'Your plan starts on {{date}}, unless you cancel it first.',
+    active: 'Your plan is paid until {{date}}.',
+    expired: 'Your subscription ended on {{date}}. Your log is safe, and you can still read it.',
+  },
   benefits: {
     timers: 'Rod timers on your lock screen',
     suggestions: 'Setups that caught before, in one tap',
@@ -44,7 +47,7 @@ export const billing = {
     nothingToRestore: 'This store account has no current subscription to restore.',
     timedOut: 'The store is taking too long. Try again, or tap Restore if you have already paid.',
     unavailable: 'The store isn’t available on this device.',
-    failed: 'That didn’t go through. Check your connection and try again.',
+    failed: 'The store didn’t confirm that. Try again, or tap Restore if you have already paid.',
   },
   plansFailedTitle: 'The plans didn’t load',
   plansFailedMessage: 'The store didn’t answer. Check your connection and try again.',

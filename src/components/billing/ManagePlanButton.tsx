@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSubscriptionManagement } from '../../hooks/useBilling';
+import { Button } from '../common/Button';
+
+export function ManagePlanButton(): ReactElement {
+  const { t } = useTranslation();
+  const openManagement = useSubscriptionManagement();
+  return <Button label={t('billing.manage')} variant="raised" onPress={openManagement} />;
+}
