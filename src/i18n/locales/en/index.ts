@@ -14,9 +14,11 @@ import { live } from './live';
 import { map } from './map';
 import { preferences } from './preferences';
 import { sessionDetail } from './sessionDetail';
+import { settings } from './settings';
 import { setup } from './setup';
 import { species } from './species';
 import { spots } from './spots';
+import { sync } from './sync';
 import { tabs } from './tabs';
 import { widgets } from './widgets';
 
@@ -37,9 +39,11 @@ export const en = {
   map,
   preferences,
   sessionDetail,
+  settings,
   setup,
   species,
   spots,
+  sync,
   tabs,
   widgets,
 } as const;
