@@ -6,6 +6,7 @@ import { migrateDatabase } from '../../db/migrate';
 import type { PhotoStore } from '../../services/photos';
 import type { Services } from '../../services/services';
 import type { Credentials } from '../auth/credentials';
+import { loadSyncStore, type SyncStore } from '../sync/syncStore';
 import type { AccountEvents } from './accountEvents';
 
 /** The dependencies of every use case, for one signed-in account. */
@@ -17,6 +18,7 @@ export interface AccountContext {
   photoStore: PhotoStore;
   api: ApiClient;
   events: Emitter<AccountEvents>;
+  syncStore: SyncStore;
 }
 
 /** Opens and migrates the account's database. Starts no background task. */
@@ -27,14 +29,16 @@ export async function openAccountContext(
 ): Promise<AccountContext> {
   const api = createApiClient(services.apiUrl);
   setBearerToken(api, token);
+  const database = await openDatabase(services, user.id);
   return {
     user,
     services,
     i18n,
     api,
-    database: await openDatabase(services, user.id),
+    database,
     photoStore: services.getPhotoStore(user.id),
     events: mitt<AccountEvents>(),
+    syncStore: await loadSyncStore(database),
   };
 }
 

@@ -10,6 +10,7 @@ export type AccountEvents = {
   entitlementChanged: undefined;
   permissionChanged: undefined;
   watchCommandStored: undefined;
+  syncRequested: undefined;
   foregrounded: undefined;
   reconnected: undefined;
 };

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { setBearerToken } from '../../api/client';
+import { hasUnsyncedData } from '../../db/unsyncedCounts';
 import type { Services } from '../../services/services';
 import {
   deleteCredentials,
@@ -22,13 +23,18 @@ export type AccountState =
       stopTasks: () => Promise<void>;
     };
 
+interface SignOutOptions {
+  /** Keeps the account's files for its next sign-in if anything has not been uploaded. */
+  shouldKeepUnsyncedData: boolean;
+}
+
 export interface AccountStore {
   state: StoreApi<AccountState>;
   /** Opens the account of the stored credentials, without a request to the server. */
   restoreAccount: () => Promise<void>;
   /** For the account that is already open, replaces only the token. */
   signIn: (credentials: Credentials) => Promise<void>;
-  signOut: (options: { shouldDeleteFiles: boolean }) => Promise<void>;
+  signOut: (options: SignOutOptions) => Promise<void>;
   /** Stops the background tasks and closes the database. The credentials stay stored. */
   closeAccount: () => Promise<void>;
 }
@@ -53,40 +59,51 @@ export function createAccountStore(services: Services, i18n: I18n): AccountStore
     }
   }
 
-  async function closeAccount(nextStatus: 'loading' | 'signedOut'): Promise<void> {
+  /** Unmounts the account's screens and stops its tasks. Returns its context, still open. */
+  async function detachAccount(
+    nextStatus: 'loading' | 'signedOut',
+  ): Promise<AccountContext | null> {
     const account = state.getState();
     state.setState({ status: nextStatus }, true);
-    if (account.status !== 'signedIn') return;
+    if (account.status !== 'signedIn') return null;
     await account.stopTasks();
-    if (nextStatus === 'signedOut') await clearPublishedState(account.context);
-    await account.context.database.close();
+    return account.context;
+  }
+
+  async function closeAccount(): Promise<void> {
+    const context = await detachAccount('loading');
+    await context?.database.close();
   }
 
   async function signIn(credentials: Credentials): Promise<void> {
-    await writeCredentials(services.secureStore, credentials);
     const account = state.getState();
     if (account.status === 'signedIn' && account.context.user.id === credentials.user.id) {
+      await writeCredentials(services.secureStore, credentials);
       setBearerToken(account.context.api, credentials.token);
       account.context.events.emit('reconnected');
       return;
     }
-    await closeAccount('signedOut');
+    await signOut({ shouldKeepUnsyncedData: true });
+    await writeCredentials(services.secureStore, credentials);
     await openStoredAccount({ isNewSignIn: true });
   }
 
-  async function signOut(shouldDeleteFiles: boolean): Promise<void> {
-    const account = state.getState();
+  async function signOut({ shouldKeepUnsyncedData }: SignOutOptions): Promise<void> {
     await deleteCredentials(services.secureStore);
-    await closeAccount('signedOut');
-    if (shouldDeleteFiles && account.status === 'signedIn')
-      await deleteAccountFiles(account.context);
+    const context = await detachAccount('signedOut');
+    if (context === null) return;
+    await clearPublishedState(context);
+    // Decided after the tasks have stopped, because a watch command can write until then.
+    const shouldKeepFiles = shouldKeepUnsyncedData && (await hasUnsyncedData(context.database));
+    await context.database.close();
+    if (!shouldKeepFiles) await deleteAccountFiles(context);
   }
 
   return {
     state,
     restoreAccount: () => mutex.runExclusive(() => openStoredAccount({ isNewSignIn: false })),
     signIn: (credentials) => mutex.runExclusive(() => signIn(credentials)),
-    signOut: ({ shouldDeleteFiles }) => mutex.runExclusive(() => signOut(shouldDeleteFiles)),
-    closeAccount: () => mutex.runExclusive(() => closeAccount('loading')),
+    signOut: (options) => mutex.runExclusive(() => signOut(options)),
+    closeAccount: () => mutex.runExclusive(closeAccount),
   };
 }

@@ -1,6 +1,8 @@
 import { cancelAllAlerts, startAlertScheduling } from '../alerts/alertScheduling';
 import { startEntitlementRefresh } from '../billing/entitlementRefresh';
 import { clearRodSnapshot, startSnapshotPublishing } from '../rodSnapshot/snapshotPublishing';
+import { startPhotoFileCleanup } from '../photos/photoFileCleanup';
+import { startSyncScheduler } from '../sync/syncScheduler';
 import type { AccountContext } from './accountContext';
 import type { StopTask } from './startEventTask';
 
@@ -19,6 +21,8 @@ export function startBackgroundTasks(context: AccountContext): () => Promise<voi
     }),
     startEntitlementRefresh(context),
     startAlertScheduling(context),
+    startSyncScheduler(context),
+    startPhotoFileCleanup(context),
     startSnapshotPublishing(context),
   ];
 
