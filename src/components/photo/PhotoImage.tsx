@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors } from '../../constants/theme';
-import { usePhotoUri } from '../../hooks/usePhotoUri';
-import { Icon } from '../common/Icon';
+import { usePhotoFile } from '../../hooks/usePhotoFile';
+import { PhotoPlaceholder } from './PhotoPlaceholder';
 
 interface PhotoImageProps {
   photoId: string;
@@ -19,29 +19,24 @@ export function PhotoImage({
   contentFit = 'cover',
   style,
 }: PhotoImageProps): ReactElement {
-  const { data: uri } = usePhotoUri(photoId);
+  const photoFile = usePhotoFile(photoId);
   return (
     <View style={[styles.frame, style]}>
-      {uri ? (
+      {photoFile.status === 'available' ? (
         <Image
-          source={{ uri }}
+          source={{ uri: photoFile.uri }}
           recyclingKey={photoId}
           alt={label}
           contentFit={contentFit}
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon name="image-outline" color={colors.textMuted} />
+        <PhotoPlaceholder status={photoFile.status} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    backgroundColor: colors.water,
-  },
+  frame: { overflow: 'hidden', backgroundColor: colors.water },
 });

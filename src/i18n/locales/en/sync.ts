@@ -55,7 +55,7 @@ export const sync = {
     photos_one: '{{count, number}} photo',
     photos_other: '{{count, number}} photos',
     photoReason: 'The file is damaged or too large.',
-    changed: 'Changed {{age}}',
+    changed: 'Changed on {{date}} at {{time}}',
   },
   recordTypes: {
     spot: 'Spot',

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountContext } from '../../hooks/useAccount';
+import { useDeleteAccount } from '../../hooks/useAccountActions';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { classifySyncError } from '../../lib/sync/syncFailure';
+import { AppText } from '../common/AppText';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { FieldError } from '../common/FieldError';
+import { Notice } from '../common/Notice';
+
+export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { email } = useAccountContext().user;
+  const requestConfirmation = useConfirmation();
+  const deletion = useDeleteAccount();
+
+  function handleError(error: Error): void {
+    if (classifySyncError(error) !== 'signInRequired') return;
+    onClose();
+    router.navigate('/settings/sign-in');
+  }
+
+  function confirmDeletion(): void {
+    requestConfirmation({
+      title: t('settings.deleteAccount.confirmTitle'),
+      message: t('settings.deleteAccount.confirmMessage'),
+      confirmLabel: t('settings.deleteAccount.confirm'),
+      isDestructive: true,
+      onConfirm: () => deletion.mutate(undefined, { onError: handleError }),
+    });
+  }
+
+  return (
+    <BottomSheet
+      title={t('settings.deleteAccount.title')}
+      onClose={onClose}
+      footer={
+        <>
+          {deletion.isError && <FieldError message={t('settings.deleteAccount.failed')} />}
+          <Button
+            label={t('settings.deleteAccount.continue')}
+            variant="destructive"
+            isBusy={deletion.isPending}
+            onPress={confirmDeletion}
+          />
+        </>
+      }
+    >
+      <AppText>{t('settings.deleteAccount.message', { email })}</AppText>
+      <Notice icon="card-outline" message={t('settings.deleteAccount.subscriptionNotice')} />
+    </BottomSheet>
+  );
+}

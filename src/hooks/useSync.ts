@@ -1,0 +1,79 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { countSessions } from '../db/sessionCount';
+import { listRejectedRecords, type RejectedRecord } from '../db/syncMeta';
+import { getUnsyncedCounts } from '../db/unsyncedCounts';
+import { SECOND_MS } from '../domain/time';
+import { canUpload } from '../lib/sync/canUpload';
+import { requestFullSync, waitForSync } from '../lib/sync/requestSync';
+import {
+  getSyncNoticeStatus,
+  type ConnectionState,
+  type SyncNoticeStatus,
+  type UploadBacklog,
+} from '../lib/sync/syncStatus';
+import { useAccountContext } from './useAccount';
+import { useIsOnline } from './useIsOnline';
+import { useLogMutation } from './useLogMutation';
+import { useLogQuery } from './useLogQuery';
+
+const REFRESH_TIMEOUT_MS = 4 * SECOND_MS;
+const MAX_LISTED_REJECTIONS = 20;
+
+export function useConnectionState(): ConnectionState {
+  const syncState = useStore(useAccountContext().syncStore);
+  return { ...syncState, isOnline: useIsOnline() };
+}
+
+export function useSyncNoticeStatus(): SyncNoticeStatus | null {
+  const { syncStore } = useAccountContext();
+  const isOnline = useIsOnline();
+  return useStore(syncStore, (syncState) => getSyncNoticeStatus({ ...syncState, isOnline }));
+}
+
+/** While this is true, an empty database does not mean that the account has no sessions. */
+export function useIsFirstSyncRunning(): boolean {
+  return useSyncNoticeStatus() === 'firstSync';
+}
+
+/** Pull to refresh. The spinner stops after a few seconds even if the sync continues. */
+export function useSyncRefresh(): { isRefreshing: boolean; onRefresh: () => void } {
+  const context = useAccountContext();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshLog(): Promise<void> {
+    setIsRefreshing(true);
+    await waitForSync(context, REFRESH_TIMEOUT_MS);
+    setIsRefreshing(false);
+  }
+
+  return { isRefreshing, onRefresh: () => void refreshLog() };
+}
+
+export function useSyncNow(): () => void {
+  return useLogMutation(requestFullSync).mutate;
+}
+
+/** A push emits no event, so the sync state is in the key: each change of it reads again. */
+export function useUploadBacklog(): UseQueryResult<UploadBacklog> {
+  const syncState = useStore(useAccountContext().syncStore);
+  return useLogQuery(
+    ['uploadBacklog', syncState],
+    async ({ database }) => ({
+      ...(await getUnsyncedCounts(database)),
+      canUpload: await canUpload(database),
+    }),
+    { shouldKeepPreviousData: true },
+  );
+}
+
+export function useRejectedRecords(): UseQueryResult<RejectedRecord[]> {
+  return useLogQuery(['rejectedRecords'], ({ database }) =>
+    listRejectedRecords(database, MAX_LISTED_REJECTIONS),
+  );
+}
+
+export function useSessionCount(): UseQueryResult<number> {
+  return useLogQuery(['sessionCount'], ({ database }) => countSessions(database));
+}
