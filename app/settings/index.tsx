@@ -5,6 +5,9 @@ import { ScreenHeader } from '../../src/components/common/ScreenHeader';
 import { AccountCard } from '../../src/components/settings/AccountCard';
 import { AccountSection } from '../../src/components/settings/AccountSection';
 import { AppVersion } from '../../src/components/settings/AppVersion';
+import { LegalSection } from '../../src/components/settings/LegalSection';
+import { PreferencesSection } from '../../src/components/settings/PreferencesSection';
+import { SubscriptionSection } from '../../src/components/settings/SubscriptionSection';
 import { SyncSection } from '../../src/components/sync/SyncSection';
 
 export default function SettingsScreen(): ReactElement {
@@ -13,6 +16,9 @@ export default function SettingsScreen(): ReactElement {
     <ScreenContainer header={<ScreenHeader title={t('settings.title')} />}>
       <AccountCard />
       <SyncSection />
+      <PreferencesSection />
+      <SubscriptionSection />
+      <LegalSection />
       <AccountSection />
       <AppVersion />
     </ScreenContainer>

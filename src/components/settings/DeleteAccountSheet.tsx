@@ -42,7 +42,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
           {deletion.isError && <FieldError message={t('settings.deleteAccount.failed')} />}
           <Button
             label={t('settings.deleteAccount.continue')}
-            variant="destructive"
+            variant="danger"
             isBusy={deletion.isPending}
             onPress={confirmDeletion}
           />
