@@ -28,7 +28,11 @@ function RootStack(): ReactElement {
           <Stack.Screen name="session/new" options={MODAL_OPTIONS} />
           <Stack.Screen name="session/setup" />
           <Stack.Screen name="session/live" options={MODAL_OPTIONS} />
+          <Stack.Screen name="settings/index" />
           <Stack.Screen name="settings/sign-in" />
+          <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
+          <Stack.Screen name="legal/terms" />
+          <Stack.Screen name="legal/privacy" />
         </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>
           <Stack.Screen name="(auth)/sign-in" />

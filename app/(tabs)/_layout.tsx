@@ -5,12 +5,14 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../src/components/common/Icon';
 import { colors, sizes, typography } from '../../src/constants/theme';
+import { usePaywallAfterSignIn } from '../../src/hooks/usePaywallNavigation';
 
 const TABS = [{ routeName: 'index', titleKey: 'tabs.home', icon: 'home' }] as const;
 
 export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  usePaywallAfterSignIn();
 
   return (
     <Tabs

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SubscriptionNotice } from '../../src/components/billing/SubscriptionNotice';
 import { EmptyState } from '../../src/components/common/EmptyState';
+import { LoadingPlaceholder } from '../../src/components/common/LoadingPlaceholder';
 import { QueryView } from '../../src/components/common/QueryView';
 import { ScreenContainer } from '../../src/components/common/ScreenContainer';
 import { ActiveSessionCard } from '../../src/components/home/ActiveSessionCard';
@@ -10,13 +12,18 @@ import { SessionConflictCard } from '../../src/components/live/SessionConflictCa
 import { DraftNotice } from '../../src/components/setup/DraftNotice';
 import { NewSessionButton } from '../../src/components/setup/NewSessionButton';
 import { SessionStartActions } from '../../src/components/setup/SessionStartActions';
+import { SyncNotice } from '../../src/components/sync/SyncNotice';
 import { useHomeOverview, type HomeOverview } from '../../src/hooks/useSessions';
+import { useIsFirstSyncRunning, useSyncRefresh } from '../../src/hooks/useSync';
 
 export default function HomeScreen(): ReactElement {
   const overviewQuery = useHomeOverview();
+  const syncRefresh = useSyncRefresh();
 
   return (
-    <ScreenContainer edges={['top']} header={<HomeHeader />}>
+    <ScreenContainer edges={['top']} header={<HomeHeader />} {...syncRefresh}>
+      <SyncNotice />
+      <SubscriptionNotice />
       <QueryView query={overviewQuery}>{(overview) => <HomeContent {...overview} />}</QueryView>
     </ScreenContainer>
   );
@@ -39,6 +46,9 @@ function HomeContent({ liveSessions, lastSession }: HomeOverview): ReactElement 
 
 function EmptyHome(): ReactElement {
   const { t } = useTranslation();
+  const isFirstSyncRunning = useIsFirstSyncRunning();
+  if (isFirstSyncRunning) return <LoadingPlaceholder />;
+
   return (
     <>
       <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
