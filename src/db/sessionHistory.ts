@@ -1,0 +1,108 @@
+import moment from 'moment';
+import { getLocalBounds, type LocalBounds } from '../domain/dateRange';
+import type { HistoryFilter } from '../domain/historyFilter';
+import { getSessionMonth, type HistoryPage, type MonthTotals } from '../domain/historyRows';
+import type { Session } from '../domain/records';
+import { HOUR_MS, MINUTE_MS } from '../domain/time';
+import type { SqlExecutor } from './database';
+import { listSessionSummaries } from './sessionSummaries';
+
+export const HISTORY_PAGE_SIZE = 30;
+
+/** The sort key of the last session of the previous page. */
+export type HistoryCursor = Pick<Session, 'startedAt' | 'id'>;
+
+const MAX_UTC_OFFSET_MS = 18 * HOUR_MS;
+const UNBOUNDED: LocalBounds = {
+  localStart: Number.MIN_SAFE_INTEGER,
+  localEnd: Number.MAX_SAFE_INTEGER,
+};
+
+const LOCAL_START_SQL = `sessions.started_at + sessions.utc_offset_minutes * ${MINUTE_MS}`;
+const LOCAL_END_SQL = `COALESCE(sessions.ended_at, :now) + sessions.utc_offset_minutes * ${MINUTE_MS}`;
+
+/** The duration of the longest session, ended or running. Each subquery is one index lookup. */
+const MAX_DURATION_SQL = `MAX(
+  COALESCE((SELECT MAX(ended_at - started_at) FROM sessions), 0),
+  COALESCE((SELECT :now - MIN(started_at) FROM sessions WHERE state = 'running'), 0)
+)`;
+
+/** Returns the matching sessions after `cursor`, newest first, and the totals of their months. */
+export async function getHistoryPage(
+  executor: SqlExecutor,
+  filter: HistoryFilter,
+  cursor: HistoryCursor | null,
+  now: number,
+): Promise<HistoryPage> {
+  const sessionIds = await listPageSessionIds(executor, filter, cursor, now);
+  const sessions = await listSessionSummaries(executor, sessionIds);
+  const months = [...new Set(sessions.map(getSessionMonth))];
+  const monthTotals = await Promise.all(
+    months.map((month) => getMonthTotals(executor, filter, month, now)),
+  );
+  return { sessions, monthTotals };
+}
+
+/** Returns null if `page` is the last one. */
+export function getNextCursor({ sessions }: HistoryPage): HistoryCursor | null {
+  const lastSession = sessions.at(HISTORY_PAGE_SIZE - 1);
+  return lastSession ? { startedAt: lastSession.startedAt, id: lastSession.id } : null;
+}
+
+/** Local times have no index, so the conditions on `started_at` bound the index scan. */
+async function listPageSessionIds(
+  executor: SqlExecutor,
+  filter: HistoryFilter,
+  cursor: HistoryCursor | null,
+  now: number,
+): Promise<string[]> {
+  const parameters = getFilterParameters(filter, now);
+  const firstCursor = { startedAt: parameters.localEnd + MAX_UTC_OFFSET_MS, id: '' };
+  const rows = await executor.getAll<{ id: string }>(
+    `SELECT id
+     FROM sessions
+     WHERE ${getFilterSql(filter)}
+       AND (started_at, id) < (:startedAt, :id)
+       AND started_at >= :localStart - ${MAX_UTC_OFFSET_MS} - ${MAX_DURATION_SQL}
+     ORDER BY started_at DESC, id DESC
+     LIMIT ${HISTORY_PAGE_SIZE}`,
+    { ...parameters, ...(cursor ?? firstCursor) },
+  );
+  return rows.map(({ id }) => id);
+}
+
+async function getMonthTotals(
+  executor: SqlExecutor,
+  filter: HistoryFilter,
+  month: string,
+  now: number,
+): Promise<MonthTotals> {
+  const totals = await executor.getFirst<Omit<MonthTotals, 'month'>>(
+    `SELECT COUNT(*) AS catchCount, TOTAL(catches.weight_kg) AS totalWeightKg
+     FROM sessions
+     JOIN catches ON catches.session_id = sessions.id
+     WHERE ${getFilterSql(filter)}
+       AND ${LOCAL_START_SQL} BETWEEN :monthStart AND :monthEnd
+       AND sessions.started_at
+         BETWEEN :monthStart - ${MAX_UTC_OFFSET_MS} AND :monthEnd + ${MAX_UTC_OFFSET_MS}`,
+    {
+      ...getFilterParameters(filter, now),
+      monthStart: moment.utc(month).valueOf(),
+      monthEnd: moment.utc(month).endOf('month').valueOf(),
+    },
+  );
+  return { month, catchCount: 0, totalWeightKg: 0, ...totals };
+}
+
+/** `:spotId IS NULL OR …` would stop SQLite from using the index on `spot_id`. */
+function getFilterSql({ spotId }: HistoryFilter): string {
+  const overlapSql = `${LOCAL_START_SQL} < :localEnd AND ${LOCAL_END_SQL} >= :localStart`;
+  return spotId === null ? overlapSql : `sessions.spot_id = :spotId AND ${overlapSql}`;
+}
+
+function getFilterParameters(
+  { spotId, range }: HistoryFilter,
+  now: number,
+): LocalBounds & { spotId: string | null; now: number } {
+  return { ...(range ? getLocalBounds(range) : UNBOUNDED), spotId, now };
+}
