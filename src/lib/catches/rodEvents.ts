@@ -1,13 +1,18 @@
 import type { SqlExecutor } from '../../db/database';
 import { findLatestBite } from '../../db/tables/bites';
 import { listRecentCasts } from '../../db/tables/casts';
+import { listSessionCatches } from '../../db/tables/catches';
 import { canAttachCatch } from '../../domain/biteAttachment';
-import { assertInRange, LENGTH_CM_RANGE, WEIGHT_KG_RANGE } from '../../domain/limits';
-import type { Bite, Catch, Rod } from '../../domain/records';
+import type { CatchDetails } from '../../domain/catchForm';
+import { RuleError } from '../../domain/errors';
+import { assertInRange, isInRange, LENGTH_CM_RANGE, WEIGHT_KG_RANGE } from '../../domain/limits';
+import type { Bite, Catch, Rod, RodEvent, Session } from '../../domain/records';
+import { getEventTimeRange, getLocalUtcOffsetMinutes } from '../../domain/sessionTimes';
 import { getUtcOffsetMinutes } from '../../domain/time';
 import type { LogWriter } from '../log/writeLog';
 
-export type CatchDetails = Pick<Catch, 'species' | 'weightKg' | 'lengthCm' | 'note'>;
+/** The fields of a bite or a catch that follow from its rod and its time. */
+type EventPosition = Omit<RodEvent, 'id'>;
 
 /** Returns an unsaved bite in the rod's latest cast that started at or before `at`. */
 export async function createBite(writer: LogWriter, rod: Rod, at: number): Promise<Bite> {
@@ -20,6 +25,29 @@ export async function createBite(writer: LogWriter, rod: Rod, at: number): Promi
     at,
     utcOffsetMinutes: getUtcOffsetMinutes(at),
     outcome: null,
+  };
+}
+
+/** Validates a time that the angler chose, and finds the rod's cast at that time. */
+export async function resolveEventPosition(
+  writer: LogWriter,
+  session: Session,
+  { rodId, at }: Pick<RodEvent, 'rodId' | 'at'>,
+): Promise<EventPosition> {
+  const range = getEventTimeRange(session, writer.now);
+  if (!isInRange(at, range)) {
+    throw new RuleError(
+      'timeOutsideSession',
+      `at must be between ${range.min} and ${range.max}, received ${at}`,
+    );
+  }
+  const [cast] = await listRecentCasts(writer.transaction, rodId, at);
+  return {
+    sessionId: session.id,
+    rodId,
+    castId: cast?.id ?? null,
+    at,
+    utcOffsetMinutes: getLocalUtcOffsetMinutes(session, at),
   };
 }
 
@@ -40,13 +68,13 @@ export async function landBite(
   writer: LogWriter,
   bite: Bite,
   details: CatchDetails,
+  catchId = writer.createId(),
 ): Promise<Catch> {
-  assertInRange('weightKg', details.weightKg, WEIGHT_KG_RANGE);
-  if (details.lengthCm !== null) assertInRange('lengthCm', details.lengthCm, LENGTH_CM_RANGE);
+  assertCatchDetails(details);
 
   const catchRecord: Catch = {
     ...details,
-    id: writer.createId(),
+    id: catchId,
     sessionId: bite.sessionId,
     rodId: bite.rodId,
     castId: bite.castId,
@@ -58,4 +86,15 @@ export async function landBite(
   await writer.saveRecords('bite', [{ ...bite, outcome: 'landed' }]);
   await writer.saveRecords('catch', [catchRecord]);
   return catchRecord;
+}
+
+export function assertCatchDetails({ weightKg, lengthCm }: CatchDetails): void {
+  assertInRange('weightKg', weightKg, WEIGHT_KG_RANGE);
+  if (lengthCm !== null) assertInRange('lengthCm', lengthCm, LENGTH_CM_RANGE);
+}
+
+/** Reads the catches, because a sync conflict can leave `outcome` out of step with them. */
+export async function hasCatch(executor: SqlExecutor, bite: Bite): Promise<boolean> {
+  const catches = await listSessionCatches(executor, bite.sessionId);
+  return catches.some(({ biteId }) => biteId === bite.id);
 }

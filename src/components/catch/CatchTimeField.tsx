@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import type { CatchFormControl } from '../../hooks/useCatchForm';
+import type { CatchFormSource } from '../../lib/catches/catchFormSource';
+import { findRodBite, getBaseTime } from '../../lib/catches/catchFormValues';
+import { EventTimeField } from './EventTimeField';
+
+interface CatchTimeFieldProps {
+  control: CatchFormControl;
+  source: CatchFormSource;
+  rodId: string;
+}
+
+export function CatchTimeField({ control, source, rodId }: CatchTimeFieldProps): ReactElement {
+  const { value, onChange } = useController({ control, name: 'time' }).field;
+
+  return (
+    <EventTimeField
+      session={source.session}
+      baseAt={getBaseTime(source)}
+      isNewEvent={source.catchRecord === null}
+      bite={findRodBite(source, rodId)}
+      time={value}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { deleteCatchDraft, writeCatchDraft } from '../db/catchDrafts';
+import type { CatchDraft } from '../domain/catchForm';
+import { discardCatchDraft } from '../lib/catches/draftCleanup';
+import { useAccountContext } from './useAccount';
+import { useDiscardGuard } from './useDiscardGuard';
+
+/**
+ * Keeps `draft` in the database for as long as the form `hasUnsavedInput`, and asks before the
+ * screen is left. Returns a function that disables the question. Call it after a save.
+ */
+export function useCatchDraftStorage(draft: CatchDraft, hasUnsavedInput: boolean): () => void {
+  const context = useAccountContext();
+  const { database } = context;
+  const { reportError } = context.services;
+
+  useEffect(() => {
+    if (hasUnsavedInput) writeCatchDraft(database, draft).catch(reportError);
+    else deleteCatchDraft(database, draft.target.id).catch(reportError);
+  }, [database, draft, hasUnsavedInput, reportError]);
+
+  return useDiscardGuard(hasUnsavedInput, () => {
+    discardCatchDraft(context, draft).catch(reportError);
+  });
+}

@@ -1,0 +1,43 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { findBestOtherWeight } from '../db/bestWeight';
+import { listCatchDrafts } from '../db/catchDrafts';
+import { listRecentCasts } from '../db/tables/casts';
+import type { CatchDraft, CatchFormTarget } from '../domain/catchForm';
+import type { Cast } from '../domain/records';
+import { findCatchFormSource, type CatchFormSource } from '../lib/catches/catchFormSource';
+import { findCatchDetail, type CatchDetail } from '../lib/catches/findCatchDetail';
+import { useLogQuery } from './useLogQuery';
+
+export function useCatchDetail(catchId: string): UseQueryResult<CatchDetail | null> {
+  return useLogQuery(['catchDetail', catchId], (context) => findCatchDetail(context, catchId));
+}
+
+export function useCatchFormSource(
+  target: CatchFormTarget,
+): UseQueryResult<CatchFormSource | null> {
+  return useLogQuery(['catchFormSource', target], (context) =>
+    findCatchFormSource(context, target),
+  );
+}
+
+export function useCatchDrafts(): UseQueryResult<CatchDraft[]> {
+  return useLogQuery(['catchDrafts'], ({ database }) => listCatchDrafts(database));
+}
+
+export function useBestOtherWeight(
+  catchId: string,
+  species: string,
+): UseQueryResult<number | null> {
+  return useLogQuery(['bestOtherWeight', catchId, species], ({ database }) =>
+    findBestOtherWeight(database, { id: catchId, species }),
+  );
+}
+
+/** Reads the rod's latest cast that started at or before the instant `at`. */
+export function useCastAtTime(rodId: string, at: number): UseQueryResult<Cast | null> {
+  return useLogQuery(
+    ['castAtTime', rodId, at],
+    async ({ database }) => (await listRecentCasts(database, rodId, at))[0] ?? null,
+    { shouldKeepPreviousData: true },
+  );
+}

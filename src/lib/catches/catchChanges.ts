@@ -1,0 +1,108 @@
+import { deleteCatchDraft } from '../../db/catchDrafts';
+import { findRecord, getRecord } from '../../db/records';
+import type { CatchInput } from '../../domain/catchForm';
+import { hasEditedFields, pickEditedFields } from '../../domain/editedFields';
+import type { Bite, Catch, Session } from '../../domain/records';
+import type { AccountContext } from '../account/accountContext';
+import { writeLog, type LogWriter } from '../log/writeLog';
+import { getEditableSession } from '../session/editableSession';
+import { saveCatchPhotos } from './catchPhotos';
+import { assertCatchDetails, hasCatch, landBite, resolveEventPosition } from './rodEvents';
+
+interface CatchCreation {
+  /** Chosen by the form, so that a repeated submit writes nothing. */
+  catchId: string;
+  /** The id of the form's target, whose draft is deleted. */
+  targetId: string;
+  input: CatchInput;
+}
+
+interface CatchUpdate {
+  catchId: string;
+  /** What the form opened with. Only the fields of `input` that differ from it are saved. */
+  initialInput: CatchInput;
+  input: CatchInput;
+}
+
+export function createCatch(
+  context: AccountContext,
+  { catchId, targetId, input }: CatchCreation,
+): Promise<void> {
+  return writeLog(context, async (writer) => {
+    if ((await findRecord(writer.transaction, 'catch', catchId)) !== null) return;
+
+    const rod = await getRecord(writer.transaction, 'rod', input.rodId);
+    const session = await getEditableSession(writer, rod.sessionId);
+    const bite = await findOrCreateBite(writer, session, input);
+    const { species, weightKg, lengthCm, note, photoIds } = input;
+    const catchRecord = await landBite(
+      writer,
+      bite,
+      { species, weightKg, lengthCm, note },
+      catchId,
+    );
+    await saveCatchPhotos(writer, catchRecord, { initialPhotoIds: [], photoIds });
+    await deleteCatchDraft(writer.transaction, targetId);
+  });
+}
+
+export function updateCatch(
+  context: AccountContext,
+  { catchId, initialInput, input }: CatchUpdate,
+): Promise<void> {
+  const { photoIds: initialPhotoIds, ...initialFields } = initialInput;
+  const { photoIds, ...fields } = input;
+
+  return writeLog(context, async (writer) => {
+    const previous = await getRecord(writer.transaction, 'catch', catchId);
+    const session = await getEditableSession(writer, previous.sessionId);
+    let next = { ...previous, ...pickEditedFields(initialFields, fields) };
+    assertCatchDetails(next);
+
+    if (next.at !== previous.at) next = { ...next, weatherSnapshotId: writer.createId() };
+    if (next.at !== previous.at || next.rodId !== previous.rodId) {
+      const position = await resolveEventPosition(writer, session, next);
+      next = { ...next, ...position };
+      await updateBiteOfCatch(writer, previous, position);
+    }
+    if (hasEditedFields(previous, next)) await writer.saveRecords('catch', [next]);
+    await saveCatchPhotos(writer, next, { initialPhotoIds, photoIds });
+    await deleteCatchDraft(writer.transaction, catchId);
+  });
+}
+
+/** Also deletes the catch's photos and weather. Its bite stays, with an unknown outcome. */
+export function deleteCatch(context: AccountContext, catchId: string): Promise<void> {
+  return writeLog(context, async (writer) => {
+    const catchRecord = await getRecord(writer.transaction, 'catch', catchId);
+    await getEditableSession(writer, catchRecord.sessionId);
+    await updateBiteOfCatch(writer, catchRecord, { outcome: null });
+    await writer.deleteRecords('catch', [catchId]);
+  });
+}
+
+/** The chosen bite can be deleted, or get a catch from the watch, while the form is open. */
+async function findOrCreateBite(
+  writer: LogWriter,
+  session: Session,
+  input: CatchInput,
+): Promise<Bite> {
+  const bite = await findBite(writer, input.biteId);
+  if (bite !== null && !(await hasCatch(writer.transaction, bite))) return bite;
+
+  const position = await resolveEventPosition(writer, session, input);
+  return { ...position, id: writer.createId(), outcome: null };
+}
+
+async function updateBiteOfCatch(
+  writer: LogWriter,
+  catchRecord: Catch,
+  changes: Partial<Bite>,
+): Promise<void> {
+  const bite = await findBite(writer, catchRecord.biteId);
+  if (bite !== null) await writer.saveRecords('bite', [{ ...bite, ...changes }]);
+}
+
+async function findBite(writer: LogWriter, biteId: string | null): Promise<Bite | null> {
+  return biteId === null ? null : findRecord(writer.transaction, 'bite', biteId);
+}

@@ -1,0 +1,98 @@
+import { readCatchDraft } from '../../db/catchDrafts';
+import type { SqlExecutor } from '../../db/database';
+import { listRecentSpecies } from '../../db/recentSpecies';
+import { findRecord } from '../../db/records';
+import { listCatchPhotos } from '../../db/tables/photos';
+import { listSessionRods } from '../../db/tables/rods';
+import type { CatchDraft, CatchFormTarget } from '../../domain/catchForm';
+import type { Bite, Catch, Photo, Rod, Session } from '../../domain/records';
+import type { AccountContext } from '../account/accountContext';
+import { findAttachableBite } from './rodEvents';
+
+/** The log as Catch Entry needs it, at the instant `openedAt`. */
+export interface CatchFormSource {
+  target: CatchFormTarget;
+  openedAt: number;
+  session: Session;
+  rods: Rod[];
+  initialRodId: string;
+  /** The catch that is edited, or null for a new one. */
+  catchRecord: Catch | null;
+  /** The id that the catch has, or gets when it is saved. */
+  catchId: string;
+  photos: Photo[];
+  /** The bites that a new catch can take its time from: at most one for each rod. */
+  attachableBites: Bite[];
+  recentSpecies: string[];
+  draft: CatchDraft | null;
+}
+
+interface TargetRecords {
+  sessionId: string;
+  rodId?: string;
+  bite?: Bite;
+  catchRecord?: Catch;
+}
+
+/** Returns null if the target or its session has been deleted. */
+export async function findCatchFormSource(
+  { database, services }: AccountContext,
+  target: CatchFormTarget,
+): Promise<CatchFormSource | null> {
+  const records = await findTargetRecords(database, target);
+  if (records === null) return null;
+
+  const session = await findRecord(database, 'session', records.sessionId);
+  const rods = await listSessionRods(database, records.sessionId);
+  const initialRodId = records.rodId ?? rods[0]?.id;
+  if (session === null || initialRodId === undefined) return null;
+
+  const openedAt = services.getCurrentTime();
+  const catchId = records.catchRecord?.id ?? services.createId();
+  const isNewLiveCatch = target.type !== 'catch' && session.state === 'running';
+  const recentBites = isNewLiveCatch ? await listAttachableBites(database, rods, openedAt) : [];
+  return {
+    target,
+    openedAt,
+    session,
+    rods,
+    initialRodId,
+    catchRecord: records.catchRecord ?? null,
+    catchId,
+    photos: await listCatchPhotos(database, catchId),
+    attachableBites: records.bite ? [records.bite] : recentBites,
+    recentSpecies: await listRecentSpecies(database),
+    draft: await readCatchDraft(database, target.id),
+  };
+}
+
+async function findTargetRecords(
+  executor: SqlExecutor,
+  { type, id }: CatchFormTarget,
+): Promise<TargetRecords | null> {
+  switch (type) {
+    case 'session':
+      return { sessionId: id };
+    case 'rod': {
+      const rod = await findRecord(executor, 'rod', id);
+      return rod && { sessionId: rod.sessionId, rodId: rod.id };
+    }
+    case 'bite': {
+      const bite = await findRecord(executor, 'bite', id);
+      return bite && { sessionId: bite.sessionId, rodId: bite.rodId, bite };
+    }
+    case 'catch': {
+      const record = await findRecord(executor, 'catch', id);
+      return record && { sessionId: record.sessionId, rodId: record.rodId, catchRecord: record };
+    }
+  }
+}
+
+async function listAttachableBites(
+  executor: SqlExecutor,
+  rods: readonly Rod[],
+  now: number,
+): Promise<Bite[]> {
+  const bites = await Promise.all(rods.map((rod) => findAttachableBite(executor, rod, now)));
+  return bites.filter((bite) => bite !== null);
+}

@@ -1,0 +1,39 @@
+import { findBestOtherWeight } from '../../db/bestWeight';
+import { findRecord } from '../../db/records';
+import { listSessionSummaries } from '../../db/sessionSummaries';
+import { listCatchPhotos } from '../../db/tables/photos';
+import type { Cast, Catch, Photo, Rod } from '../../domain/records';
+import type { SessionSummary } from '../../domain/sessionSummary';
+import type { AccountContext } from '../account/accountContext';
+
+export interface CatchDetail {
+  catchRecord: Catch;
+  sessionSummary: SessionSummary;
+  /** Null until sync has delivered it. */
+  rod: Rod | null;
+  cast: Cast | null;
+  photos: Photo[];
+  isPersonalBest: boolean;
+}
+
+/** Returns null if the catch or its session has been deleted. */
+export async function findCatchDetail(
+  { database }: AccountContext,
+  catchId: string,
+): Promise<CatchDetail | null> {
+  const catchRecord = await findRecord(database, 'catch', catchId);
+  if (catchRecord === null) return null;
+  const [sessionSummary] = await listSessionSummaries(database, [catchRecord.sessionId]);
+  if (sessionSummary === undefined) return null;
+
+  const { rodId, castId, weightKg } = catchRecord;
+  const bestOtherWeightKg = await findBestOtherWeight(database, catchRecord);
+  return {
+    catchRecord,
+    sessionSummary,
+    rod: await findRecord(database, 'rod', rodId),
+    cast: castId === null ? null : await findRecord(database, 'cast', castId),
+    photos: await listCatchPhotos(database, catchId),
+    isPersonalBest: weightKg >= (bestOtherWeightKg ?? 0),
+  };
+}
