@@ -62,7 +62,6 @@ export const catches = {
   },
   setup: {
     heading: 'Caught on',
-    timeToBite: 'From cast to bite',
     noCast: 'This rod had not been cast yet, so the fish counts for no setup.',
   },
   session: 'Session',

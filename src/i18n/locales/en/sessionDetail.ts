@@ -12,7 +12,8 @@ export const sessionDetail = {
   seePlans: 'See plans',
   rating: {
     title: 'How did the spot fish?',
-    hint: 'Changes the rating',
+    add: 'Rate this session',
+    change: 'Change the rating, now {{rating}} out of 5',
     message: 'Your rating colours this spot on the map and ranks its sectors.',
   },
   totals: {

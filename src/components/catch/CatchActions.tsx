@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useIsSessionEditable } from '../../hooks/useSessionDetail';
+import { deleteCatch } from '../../lib/catches/catchChanges';
+import type { CatchDetail } from '../../lib/catches/findCatchDetail';
+import { IconButton } from '../common/IconButton';
+import { getCatchFormHref } from './catchFormHref';
+
+/** The buttons in the catch screen's header. */
+export function CatchActions({ detail }: { detail: CatchDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { id } = detail.catchRecord;
+  const isEditable = useIsSessionEditable(detail.sessionSummary);
+  const goBack = useGoBack();
+  const confirmDeletion = useConfirmedDeletion(deleteCatch, {
+    title: t('catches.deleteTitle'),
+    message: t('catches.deleteMessage'),
+    onDeleted: goBack,
+  });
+
+  return (
+    <>
+      {isEditable && (
+        <IconButton
+          icon="create-outline"
+          label={t('catches.editTitle')}
+          onPress={() => router.navigate(getCatchFormHref({ type: 'catch', id }))}
+        />
+      )}
+      {isEditable && (
+        <IconButton
+          icon="trash-outline"
+          label={t('catches.delete')}
+          onPress={() => confirmDeletion(id)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import type { RodSetup } from '../../domain/records';
+import { useFormatter } from '../../hooks/useFormatter';
+import { AppText } from '../common/AppText';
+
+/** Lists the fields of `setup` that are filled in, in two columns. */
+export function SetupFacts({ setup }: { setup: RodSetup }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const minutes = setup.timerMinutes;
+  const facts = [
+    { label: t('setup.rodEditor.rig'), value: setup.rig },
+    { label: t('setup.rodEditor.hookBait'), value: setup.hookBait },
+    { label: t('setup.rodEditor.stickMix'), value: setup.stickMix },
+    { label: t('setup.rodEditor.groundbait'), value: setup.groundbait },
+    { label: t('setup.distance.label'), value: formatDistance(setup) },
+    { label: t('setup.rodEditor.timer'), value: t('formats.minutes', { minutes }) },
+  ].filter(({ value }) => value);
+
+  return (
+    <View style={styles.grid}>
+      {facts.map(({ label, value }) => (
+        <View key={label} accessible style={styles.fact}>
+          <AppText variant="caption">{label}</AppText>
+          <AppText variant="bodyStrong">{value}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  fact: { width: '50%', paddingRight: spacing.sm },
+});

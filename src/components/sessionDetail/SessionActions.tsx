@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SessionDetail } from '../../domain/sessionDetail';
+import { useCloneSession } from '../../hooks/useCloneSession';
+import { useDeleteSession } from '../../hooks/useDeleteSession';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useIsSessionEditable } from '../../hooks/useSessionDetail';
+import { IconButton } from '../common/IconButton';
+
+/** The buttons in Session Detail's header. */
+export function SessionActions({ detail }: { detail: SessionDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { session } = detail;
+  const isEditable = useIsSessionEditable(session);
+  const goBack = useGoBack();
+  const cloneSession = useCloneSession();
+  const deleteSession = useDeleteSession(goBack);
+
+  return (
+    <>
+      <IconButton
+        icon="copy-outline"
+        label={t('sessionDetail.clone')}
+        onPress={() => cloneSession(session.id)}
+      />
+      {isEditable && (
+        <IconButton
+          icon="create-outline"
+          label={t('sessionDetail.edit.title')}
+          onPress={() => router.navigate(`/session/edit?sessionId=${session.id}`)}
+        />
+      )}
+      {isEditable && session.state === 'ended' && (
+        <IconButton
+          icon="trash-outline"
+          label={t('sessionDetail.delete')}
+          onPress={() => deleteSession(session.id)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Session } from '../../domain/records';
+import { useIsSessionEditable } from '../../hooks/useSessionDetail';
+import { Notice } from '../common/Notice';
+
+/** Says why some actions are absent: the session is still running, or it is read-only. */
+export function SessionStateNotice({ session }: { session: Session }): ReactElement | null {
+  const { t } = useTranslation();
+  const isEditable = useIsSessionEditable(session);
+
+  if (session.state === 'running') {
+    return (
+      <Notice
+        tone="accent"
+        message={t('sessionDetail.runningMessage')}
+        action={{
+          label: t('sessionDetail.openLive'),
+          onPress: () => router.dismissTo('/session/live'),
+        }}
+      />
+    );
+  }
+  if (isEditable) return null;
+  return (
+    <Notice
+      icon="lock-closed-outline"
+      message={t('sessionDetail.readOnlyMessage')}
+      action={{ label: t('sessionDetail.seePlans'), onPress: () => router.navigate('/paywall') }}
+    />
+  );
+}
