@@ -28,6 +28,11 @@ function RootStack(): ReactElement {
           <Stack.Screen name="session/new" options={MODAL_OPTIONS} />
           <Stack.Screen name="session/setup" />
           <Stack.Screen name="session/live" options={MODAL_OPTIONS} />
+          <Stack.Screen name="session/[id]" />
+          <Stack.Screen name="session/edit" options={MODAL_OPTIONS} />
+          <Stack.Screen name="catch/new" options={MODAL_OPTIONS} />
+          <Stack.Screen name="catch/[id]" />
+          <Stack.Screen name="catch/edit" options={MODAL_OPTIONS} />
           <Stack.Screen name="settings/index" />
           <Stack.Screen name="settings/sign-in" />
           <Stack.Screen name="paywall" options={MODAL_OPTIONS} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SubscriptionNotice } from '../../src/components/billing/SubscriptionNotice';
+import { UnsavedCatchNotices } from '../../src/components/catch/UnsavedCatchNotices';
 import { EmptyState } from '../../src/components/common/EmptyState';
 import { LoadingPlaceholder } from '../../src/components/common/LoadingPlaceholder';
 import { QueryView } from '../../src/components/common/QueryView';
@@ -24,6 +25,7 @@ export default function HomeScreen(): ReactElement {
     <ScreenContainer edges={['top']} header={<HomeHeader />} {...syncRefresh}>
       <SyncNotice />
       <SubscriptionNotice />
+      <UnsavedCatchNotices />
       <QueryView query={overviewQuery}>{(overview) => <HomeContent {...overview} />}</QueryView>
     </ScreenContainer>
   );

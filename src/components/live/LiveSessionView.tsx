@@ -7,6 +7,7 @@ import { useRodControls } from '../../hooks/useRodControls';
 import type { LiveSession } from '../../lib/session/liveSessions';
 import { AlertPermissionNotice } from '../alerts/AlertPermissionNotice';
 import { ExactAlarmNotice } from '../alerts/ExactAlarmNotice';
+import { UnsavedCatchNotices } from '../catch/UnsavedCatchNotices';
 import { ScreenContainer } from '../common/ScreenContainer';
 import { RodCard } from '../rod/RodCard';
 import { AddRodButton } from './AddRodButton';
@@ -41,6 +42,7 @@ export function LiveSessionView({ liveSession }: { liveSession: LiveSession }): 
             onEdit={() => setEditedRod(rod)}
           />
         ))}
+        <UnsavedCatchNotices />
         <AlertPermissionNotice />
         <ExactAlarmNotice />
         {liveSession.rods.length < MAX_ROD_COUNT && <AddRodButton liveSession={liveSession} />}

@@ -1,5 +1,6 @@
 import { cancelAllAlerts, startAlertScheduling } from '../alerts/alertScheduling';
 import { startEntitlementRefresh } from '../billing/entitlementRefresh';
+import { startCatchDraftCleanup } from '../catches/draftCleanup';
 import { clearRodSnapshot, startSnapshotPublishing } from '../rodSnapshot/snapshotPublishing';
 import { startPhotoFileCleanup } from '../photos/photoFileCleanup';
 import { startSyncScheduler } from '../sync/syncScheduler';
@@ -23,6 +24,7 @@ export function startBackgroundTasks(context: AccountContext): () => Promise<voi
     startAlertScheduling(context),
     startSyncScheduler(context),
     startPhotoFileCleanup(context),
+    startCatchDraftCleanup(context),
     startSnapshotPublishing(context),
   ];
 
