@@ -4,7 +4,7 @@ import { advanceTime, createTestApp } from '../createTestApp';
 import { startTestSession } from '../logFixtures';
 import { pressButton } from '../screenActions';
 
-const NOTICE_TITLE = 'Timer alerts may be late';
+const NOTICE_TITLE = 'Alerts may be late';
 
 let app: Awaited<ReturnType<typeof createTestApp>>;
 let rodId: string;

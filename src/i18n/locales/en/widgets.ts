@@ -20,7 +20,7 @@ export const widgets = {
     waitingForPhone: 'Waiting for iPhone',
   },
   exactAlarms: {
-    title: 'Timer alerts may be late',
+    title: 'Alerts may be late',
     message: 'Allow “Alarms & reminders” so that they sound on time.',
     allow: 'Allow',
   },
