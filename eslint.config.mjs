@@ -148,6 +148,10 @@ export default defineConfig(
   },
 
   {
+    files: [...TEST_FILES, '**/test/**', 'e2e/**'],
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
+  },
+  {
     files: TEST_FILES,
     extends: [jest.configs['flat/recommended']],
     rules: {
