@@ -23,7 +23,7 @@ Bankstick is running. Ctrl-C stops everything.
 
 /** Runs both Metro servers until either exits. The phone's keeps the terminal, for its QR code. */
 async function runBundlers(phonePort: number, browserPort: number): Promise<number> {
-  const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' };
   const { result } = concurrently(
     [
       {
@@ -43,11 +43,11 @@ async function runBundlers(phonePort: number, browserPort: number): Promise<numb
 }
 
 async function main(): Promise<void> {
-  const server = await startServerProcess({ PORT: String(DEVELOPMENT_API_PORT) }, (line) =>
-    console.log(`[server] ${line}`),
-  );
+  const server = await startServerProcess({ PORT: String(DEVELOPMENT_API_PORT) });
   try {
     await seedAccount(server.apiUrl, await signInTestAccount(server.apiUrl, DEMO_EMAIL));
+    server.output.on('line', (line) => console.log(`[server] ${line}`));
+
     const phonePort = await getPort({ port: PREFERRED_PHONE_PORT });
     const browserPort = await getPort({ port: PREFERRED_BROWSER_PORT });
     printSummary(server.apiUrl, phonePort, browserPort);

@@ -1,13 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
+import { createInterface, type Interface } from 'node:readline';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const LISTENING_LINE = /listening on (\S+)/;
 
 export interface ServerProcess {
   apiUrl: string;
+  /** Emits `line` for each line that the server writes to stdout. */
+  output: Interface;
   stop: () => Promise<void>;
 }
 
@@ -15,15 +17,13 @@ export interface ServerProcess {
 export class ServerStartError extends Error {}
 
 /** Runs server/dev/main.ts with `environment` added, and resolves once it accepts requests. */
-export function startServerProcess(
-  environment: Record<string, string>,
-  onOutputLine?: (line: string) => void,
-): Promise<ServerProcess> {
+export function startServerProcess(environment: Record<string, string>): Promise<ServerProcess> {
   const childProcess = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
+  const output = createInterface(childProcess.stdout);
   const exitPromise = once(childProcess, 'exit');
 
   async function stopProcess(): Promise<void> {
@@ -32,10 +32,9 @@ export function startServerProcess(
   }
 
   return new Promise((resolve, reject) => {
-    createInterface(childProcess.stdout).on('line', (line) => {
+    output.on('line', (line) => {
       const apiUrl = LISTENING_LINE.exec(line)?.[1];
-      if (apiUrl === undefined) onOutputLine?.(line);
-      else resolve({ apiUrl, stop: stopProcess });
+      if (apiUrl !== undefined) resolve({ apiUrl, output, stop: stopProcess });
     });
     childProcess.on('exit', (exitCode) => {
       reject(
