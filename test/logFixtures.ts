@@ -6,7 +6,7 @@ import { writeLog } from '../src/lib/log/writeLog';
 import { startSession } from '../src/lib/session/startSession';
 import { buildSessionDraft, buildSpot } from './builders';
 
-type RecordsByType = { [Type in RecordType]?: RecordByType[Type][] };
+export type RecordsByType = { [Type in RecordType]?: RecordByType[Type][] };
 
 /** Writes records as local changes: `insertRecords(context, { spot: [buildSpot()] })`. */
 export function insertRecords(context: AccountContext, recordsByType: RecordsByType) {

@@ -27,10 +27,9 @@ export function changeRodSetup(
     const rod = await getRecord(transaction, 'rod', rodId);
     const session = await getRunningSession(transaction, rod.sessionId);
     const rods = await listSessionRods(transaction, session.id);
-    assertValidRod(
-      plan,
-      rods.filter(({ id }) => id !== rodId),
-    );
+    // Rods added on two offline devices can share a colour, so a rod's own colour is always valid.
+    const otherRods = rods.filter(({ colour }) => colour !== rod.colour);
+    assertValidRod(plan, otherRods);
 
     const changedRod = { ...changeTimerDuration(rod, plan.timerMinutes), ...pickRodPlan(plan) };
     if (mode === 'recast') {
