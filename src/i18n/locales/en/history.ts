@@ -10,7 +10,6 @@ export const history = {
   noMatchMessage: 'Try another spot or a longer stretch of dates.',
   clearFilters: 'Clear filters',
   emptyMessage: 'Every session you fish is kept here, with its catches and setups.',
-  newSession: 'New session',
   noFish: 'No fish',
   clone: 'Clone',
   moreFailed: 'Older sessions didn’t load.',
