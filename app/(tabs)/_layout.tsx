@@ -7,7 +7,10 @@ import { Icon } from '../../src/components/common/Icon';
 import { colors, sizes, typography } from '../../src/constants/theme';
 import { usePaywallAfterSignIn } from '../../src/hooks/usePaywallNavigation';
 
-const TABS = [{ routeName: 'index', titleKey: 'tabs.home', icon: 'home' }] as const;
+const TABS = [
+  { routeName: 'index', titleKey: 'tabs.home', icon: 'home' },
+  { routeName: 'history', titleKey: 'tabs.history', icon: 'time' },
+] as const;
 
 export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
