@@ -41,7 +41,9 @@ function HomeContent({ liveSessions, lastSession }: HomeOverview): ReactElement 
         <ActiveSessionCard key={liveSession.session.id} liveSession={liveSession} />
       ))}
       <SessionStartActions />
-      {lastSession && <LastSessionSection summary={lastSession} />}
+      {lastSession && (
+        <LastSessionSection summary={lastSession} isFeatured={liveSessions.length === 0} />
+      )}
     </>
   );
 }

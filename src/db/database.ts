@@ -42,7 +42,7 @@ async function runInTransaction<Result>(
   connection: SqlConnection,
   work: (transaction: SqlExecutor) => Promise<Result>,
 ): Promise<Result> {
-  await connection.runScript('BEGIN IMMEDIATE');
+  await connection.runScript('BEGIN');
   try {
     const result = await work(connection);
     await connection.runScript('COMMIT');

@@ -5,7 +5,12 @@ import type { SessionSummary } from '../../domain/sessionSummary';
 import { SectionHeader } from '../common/SectionHeader';
 import { SessionCard } from '../session/SessionCard';
 
-export function LastSessionSection({ summary }: { summary: SessionSummary }): ReactElement {
+interface LastSessionSectionProps {
+  summary: SessionSummary;
+  isFeatured: boolean;
+}
+
+export function LastSessionSection({ summary, isFeatured }: LastSessionSectionProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -13,7 +18,7 @@ export function LastSessionSection({ summary }: { summary: SessionSummary }): Re
         label={t('home.lastSession')}
         action={{ label: t('tabs.history'), onPress: () => router.navigate('/history') }}
       />
-      <SessionCard summary={summary} />
+      <SessionCard summary={summary} isFeatured={isFeatured} />
     </>
   );
 }

@@ -17,23 +17,33 @@ interface SessionCardProps {
   summary: SessionSummary;
   /** Defaults to the spot's name. */
   heading?: string;
+  /** Shows the photo across the top instead of as a thumbnail. */
+  isFeatured?: boolean;
 }
 
 /** Opens Session Detail. */
-export function SessionCard({ summary, heading }: SessionCardProps): ReactElement {
+export function SessionCard({
+  summary,
+  heading,
+  isFeatured = false,
+}: SessionCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const hasCatches = summary.catchCount > 0;
   const isBlank = !hasCatches && summary.endedAt !== null;
+  const pictureStyle = [styles.picture, isFeatured ? styles.banner : styles.thumbnail];
 
   return (
-    <Card style={styles.card} onPress={() => router.navigate(`/session/${summary.id}`)}>
+    <Card
+      style={[styles.card, !isFeatured && styles.compactCard]}
+      onPress={() => router.navigate(`/session/${summary.id}`)}
+    >
       {summary.coverPhotoId === null ? (
-        <View style={styles.thumbnail}>
-          <DepthContours centerX={0.6} centerY={0.45} ringCount={6} scale={0.4} />
+        <View style={pictureStyle}>
+          <DepthContours centerX={0.6} centerY={0.45} ringCount={8} scale={isFeatured ? 1 : 0.4} />
         </View>
       ) : (
-        <PhotoImage photoId={summary.coverPhotoId} style={styles.thumbnail} />
+        <PhotoImage photoId={summary.coverPhotoId} style={pictureStyle} />
       )}
       <View style={styles.text}>
         <View style={styles.row}>
@@ -85,15 +95,12 @@ function describeResult(
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  thumbnail: {
-    width: sizes.thumbnail,
-    height: sizes.thumbnail,
-    borderRadius: radii.photo,
-    overflow: 'hidden',
-    backgroundColor: colors.water,
-  },
-  text: { flex: 1, gap: spacing.xxs },
+  card: { padding: spacing.md },
+  compactCard: { flexDirection: 'row', alignItems: 'center' },
+  picture: { borderRadius: radii.photo, overflow: 'hidden', backgroundColor: colors.water },
+  thumbnail: { width: sizes.thumbnail, height: sizes.thumbnail },
+  banner: { aspectRatio: 16 / 9 },
+  text: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
 });

@@ -21,12 +21,17 @@ export interface LiveSession {
   lastActionAt: number;
 }
 
-/** Returns the running sessions, those that this device controls first. */
-export async function listLiveSessions({ database }: AccountContext): Promise<LiveSession[]> {
-  const sessions = await listRunningSessions(database);
-  const controlledIds = (await listControlledSessions(database)).map(({ id }) => id);
-  const sortedSessions = sort(sessions, ({ id }) => (controlledIds.includes(id) ? 0 : 1));
-  return Promise.all(sortedSessions.map((session) => loadLiveSession(database, session)));
+/**
+ * Returns the running sessions, those that this device controls first. One transaction keeps the
+ * read from queueing behind the background tasks that a rod command also triggers.
+ */
+export function listLiveSessions({ database }: AccountContext): Promise<LiveSession[]> {
+  return database.runTransaction(async (transaction) => {
+    const sessions = await listRunningSessions(transaction);
+    const controlledIds = (await listControlledSessions(transaction)).map(({ id }) => id);
+    const sortedSessions = sort(sessions, ({ id }) => (controlledIds.includes(id) ? 0 : 1));
+    return Promise.all(sortedSessions.map((session) => loadLiveSession(transaction, session)));
+  });
 }
 
 export async function loadLiveSession(
