@@ -31,12 +31,12 @@ function getTimeOfDay(localHour: number): TimeOfDay {
   return localHour < 18 ? 'day' : 'dusk';
 }
 
-/** A carp's first photo is on the mat in even hours, and its second has the other background. */
+/** A carp's first photo is on the mat in odd hours, and its second has the other background. */
 export function choosePicture(
   { species, at, utcOffsetMinutes }: SampleCatch,
   { sortIndex }: Photo,
 ): CatchPicture {
   const localHour = getLocalHour(at, utcOffsetMinutes);
-  const isOnMat = MAT_SPECIES.includes(species) && (localHour + sortIndex) % 2 === 0;
+  const isOnMat = MAT_SPECIES.includes(species) && (localHour + sortIndex) % 2 === 1;
   return { species, timeOfDay: getTimeOfDay(localHour), background: isOnMat ? 'mat' : 'lake' };
 }

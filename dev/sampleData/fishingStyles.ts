@@ -64,12 +64,12 @@ export const FEEDER_STYLE: FishingStyle = {
     { name: 'Near', colour: ROD_COLOURS.yellow },
     { name: 'Far', colour: ROD_COLOURS.cyan },
   ],
-  dayTimerMinutes: [20, 30, 40],
+  dayTimerMinutes: [30, 40, 45],
   overnightProbability: 0,
-  excellentCatchCount: 8,
+  excellentCatchCount: 10,
   tactics: [
     {
-      bitesPerHour: 0.9,
+      bitesPerHour: 1.4,
       setup: {
         rig: 'Cage feeder',
         hookBait: 'Red maggot',
@@ -78,7 +78,7 @@ export const FEEDER_STYLE: FishingStyle = {
       },
     },
     {
-      bitesPerHour: 0.5,
+      bitesPerHour: 0.8,
       setup: {
         rig: 'Method feeder',
         hookBait: 'Sweetcorn',

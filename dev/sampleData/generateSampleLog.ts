@@ -6,7 +6,7 @@ import { createRandom } from './random';
 import { VENUES } from './venues';
 
 /** Chosen because its season ends on a good session, which is the one that Home shows. */
-const DEFAULT_SEED = 2856;
+const DEFAULT_SEED = 24;
 const DEFAULT_SESSION_COUNT = 40;
 
 export interface SampleLogOptions {

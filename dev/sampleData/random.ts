@@ -1,7 +1,5 @@
 import { randomLcg } from 'd3-random';
 
-const UUID_TEMPLATE = 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx';
-
 export interface Random {
   /** `max` is exclusive. */
   getFloat(min: number, max: number): number;
@@ -10,6 +8,7 @@ export interface Random {
   getBoolean(probability: number): boolean;
   /** Repeat an item in `items` to make it more likely. */
   pickItem<Item>(items: readonly Item[]): Item;
+  /** Returns a version 4 UUID. */
   createId(): string;
 }
 
@@ -25,6 +24,12 @@ export function createRandom(seed: number): Random {
     return Math.floor(getFloat(min, max + 1));
   }
 
+  function getHex(digitCount: number): string {
+    return getInteger(0, 16 ** digitCount - 1)
+      .toString(16)
+      .padStart(digitCount, '0');
+  }
+
   function pickItem<Item>(items: readonly Item[]): Item {
     const item = items[getInteger(0, items.length - 1)];
     if (item === undefined) {
@@ -38,6 +43,7 @@ export function createRandom(seed: number): Random {
     getInteger,
     pickItem,
     getBoolean: (probability) => getFraction() < probability,
-    createId: () => UUID_TEMPLATE.replace(/x/g, () => getInteger(0, 15).toString(16)),
+    createId: () =>
+      `${getHex(8)}-${getHex(4)}-4${getHex(3)}-8${getHex(3)}-${getHex(6)}${getHex(6)}`,
   };
 }
