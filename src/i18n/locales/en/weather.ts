@@ -1,0 +1,50 @@
+export const weather = {
+  temperature: '{{value}}°',
+  windSpeed: '{{value}} km/h',
+  windWithDirection: '{{direction}} {{value}} km/h',
+  rain: '{{value}} mm',
+  pressure: '{{value}} hPa',
+  pressureWithTrend: {
+    rising: '{{value}} hPa, rising',
+    steady: '{{value}} hPa, steady',
+    falling: '{{value}} hPa, falling',
+  },
+  /** Abbreviated points of the compass. */
+  compass: { n: 'N', ne: 'NE', e: 'E', se: 'SE', s: 'S', sw: 'SW', w: 'W', nw: 'NW' },
+  reading: { wind: 'Wind', pressure: 'Pressure', cloud: 'Cloud', rain: 'Rain' },
+  labelledReading: '{{label}} {{value}}',
+  noData: 'No data',
+  sky: {
+    clear: 'Sunny',
+    clearNight: 'Clear',
+    partlyCloudy: 'Sunny spells',
+    partlyCloudyNight: 'Partly cloudy',
+    cloudy: 'Cloudy',
+    rain: 'Rain',
+    heavyRain: 'Heavy rain',
+    snow: 'Snow',
+  },
+  moon: {
+    new: 'New moon',
+    waxingCrescent: 'Waxing crescent',
+    firstQuarter: 'First quarter',
+    waxingGibbous: 'Waxing gibbous',
+    full: 'Full moon',
+    waningGibbous: 'Waning gibbous',
+    lastQuarter: 'Last quarter',
+    waningCrescent: 'Waning crescent',
+  },
+  catch: {
+    heading: 'Weather',
+    pending: {
+      row: 'Weather: Pending',
+      title: 'Pending',
+      message: 'The weather at the time of this catch fills in by itself once you have signal.',
+    },
+    unavailable: {
+      row: 'Weather: Unavailable',
+      title: 'Unavailable',
+      message: 'The weather service has no record for this spot and time.',
+    },
+  },
+} as const;
