@@ -6,6 +6,7 @@ import { common } from './common';
 import { errors } from './errors';
 import { filters } from './filters';
 import { fishingTypes } from './fishingTypes';
+import { forecast } from './forecast';
 import { formats } from './formats';
 import { history } from './history';
 import { home } from './home';
@@ -20,6 +21,7 @@ import { species } from './species';
 import { spots } from './spots';
 import { sync } from './sync';
 import { tabs } from './tabs';
+import { weather } from './weather';
 import { widgets } from './widgets';
 
 export const en = {
@@ -31,6 +33,7 @@ export const en = {
   errors,
   filters,
   fishingTypes,
+  forecast,
   formats,
   history,
   home,
@@ -45,5 +48,6 @@ export const en = {
   spots,
   sync,
   tabs,
+  weather,
   widgets,
 } as const;
