@@ -176,9 +176,41 @@ const DEVICE_TABLES = `
 
   CREATE TABLE device_state (key TEXT PRIMARY KEY, value TEXT NOT NULL);
 
+  CREATE TABLE forecasts (
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    fetched_at INTEGER NOT NULL,
+    data TEXT NOT NULL,
+    PRIMARY KEY (lat, lon)
+  );
+
   CREATE TABLE controlled_sessions (session_id TEXT PRIMARY KEY) WITHOUT ROWID;
 
   CREATE TABLE applied_commands (command_id TEXT PRIMARY KEY) WITHOUT ROWID;
 `;
 
-export const INITIAL_SCHEMA = SYNCED_TABLES + DEVICE_TABLES;
+/** The catches whose snapshot does not exist. Triggers cover local writes and pulls alike. */
+const PENDING_WEATHER_QUEUE = `
+  CREATE TABLE pending_weather (
+    catch_id TEXT PRIMARY KEY,
+    snapshot_id TEXT NOT NULL,
+    failure_count INTEGER NOT NULL DEFAULT 0
+  ) WITHOUT ROWID;
+
+  CREATE TRIGGER queue_weather_of_saved_catch AFTER INSERT ON catches BEGIN
+    DELETE FROM pending_weather WHERE catch_id = NEW.id;
+    INSERT INTO pending_weather (catch_id, snapshot_id)
+    SELECT NEW.id, NEW.weather_snapshot_id
+    WHERE NOT EXISTS (SELECT 1 FROM weather_snapshots WHERE id = NEW.weather_snapshot_id);
+  END;
+
+  CREATE TRIGGER dequeue_weather_of_deleted_catch AFTER DELETE ON catches BEGIN
+    DELETE FROM pending_weather WHERE catch_id = OLD.id;
+  END;
+
+  CREATE TRIGGER dequeue_saved_weather AFTER INSERT ON weather_snapshots BEGIN
+    DELETE FROM pending_weather WHERE catch_id = NEW.catch_id AND snapshot_id = NEW.id;
+  END;
+`;
+
+export const INITIAL_SCHEMA = SYNCED_TABLES + DEVICE_TABLES + PENDING_WEATHER_QUEUE;

@@ -11,6 +11,7 @@ export type AccountEvents = {
   permissionChanged: undefined;
   watchCommandStored: undefined;
   syncRequested: undefined;
+  weatherRequested: undefined;
   foregrounded: undefined;
   reconnected: undefined;
 };
