@@ -1,0 +1,34 @@
+export const sharing = {
+  preview: 'Preview and share',
+  preparing: 'Preparing the image',
+  sharePhoto: 'Share photo',
+  captionCopied: 'Caption copied. Paste it into your post.',
+  caption: 'Caption',
+  signature: 'Logged with Bankstick',
+  options: {
+    spotName: 'Spot name',
+    spotNameHint: 'With the sector and session title. Never coordinates.',
+    setup: 'Setup',
+    setupHint: 'Rig, bait and stick mix',
+    quickShareHint: 'Sharing without this preview always leaves both out.',
+  },
+  bestFish: 'Best: {{weight}} {{species}}',
+  totalWeight: 'total weight',
+  session: {
+    blank: 'A blank',
+    blankMessage: 'There’s always next time',
+    waiting: 'Rods out',
+    waitingMessage: 'Waiting for the first fish',
+    heaviest: 'Heaviest fish',
+  },
+  catch: {
+    kicker: 'On the bank',
+    time: 'caught at',
+    length: 'length',
+    afterCast: 'after the cast',
+  },
+  period: {
+    kicker: 'My fishing',
+    topSpot: 'Top spot: {{name}}',
+  },
+} as const;
