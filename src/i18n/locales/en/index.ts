@@ -1,8 +1,10 @@
 import { alerts } from './alerts';
+import { analytics } from './analytics';
 import { auth } from './auth';
 import { billing } from './billing';
 import { catches } from './catches';
 import { common } from './common';
+import { csvExport } from './csvExport';
 import { errors } from './errors';
 import { filters } from './filters';
 import { fishingTypes } from './fishingTypes';
@@ -17,6 +19,7 @@ import { preferences } from './preferences';
 import { sessionDetail } from './sessionDetail';
 import { settings } from './settings';
 import { setup } from './setup';
+import { sharing } from './sharing';
 import { species } from './species';
 import { spots } from './spots';
 import { sync } from './sync';
@@ -26,10 +29,12 @@ import { widgets } from './widgets';
 
 export const en = {
   alerts,
+  analytics,
   auth,
   billing,
   catches,
   common,
+  csvExport,
   errors,
   filters,
   fishingTypes,
@@ -44,6 +49,7 @@ export const en = {
   sessionDetail,
   settings,
   setup,
+  sharing,
   species,
   spots,
   sync,
