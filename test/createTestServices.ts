@@ -10,6 +10,7 @@ import { createFakePermission } from './fakes/fakePermission';
 import { createFakePhotoPicker, createMemoryPhotoStore } from './fakes/fakePhotos';
 import { createFakeRodWidgets } from './fakes/fakeRodWidgets';
 import { createFakeSecureStore } from './fakes/fakeSecureStore';
+import { createFakeSharing } from './fakes/fakeSharing';
 import { createFakeWatchConnection } from './fakes/fakeWatchConnection';
 import { createMemoryDatabaseFiles } from './sqliteConnection';
 
@@ -47,6 +48,7 @@ export function createTestServices(apiUrl?: string) {
     billing: createFakeBilling(secureStore, buildEntitlement()),
     exactAlarms: UNRESTRICTED_EXACT_ALARMS,
     rodWidgets: createFakeRodWidgets(),
+    sharing: createFakeSharing(),
     watchConnection: createFakeWatchConnection(),
     // A screen test finds this component by type and calls its props.
     DateTimePicker: () => null,

@@ -15,6 +15,7 @@ import { browserDialogs, showSiteSettingsHint } from './dialogs';
 import { createBrowserNotifier } from './notifier';
 import { getBrowserPhotoStore } from './photoStore';
 import { browserSecureStore } from './secureStore';
+import { browserSharing } from './sharing';
 
 const services: Omit<Services, 'billing'> = {
   ...portableServices,
@@ -29,6 +30,7 @@ const services: Omit<Services, 'billing'> = {
   notifier: createBrowserNotifier(),
   exactAlarms: UNRESTRICTED_EXACT_ALARMS,
   rodWidgets: { publishTimeline: () => Promise.resolve() },
+  sharing: browserSharing,
   watchConnection: NULL_WATCH_CONNECTION,
   DateTimePicker: BrowserDateTimePicker,
 };

@@ -13,6 +13,7 @@ import { portableServices } from './portableServices';
 import { reportError } from './reportError';
 import { createPhoneRodWidgets } from './rodWidgets';
 import { secureStore } from './secureStore';
+import { sharing } from './sharing';
 import { createPhoneWatchConnection } from './watchConnection';
 
 export function createPhoneServices(apiUrl: string): Services {
@@ -29,6 +30,7 @@ export function createPhoneServices(apiUrl: string): Services {
     billing: createPhoneBilling(),
     exactAlarms: createPhoneExactAlarms(),
     rodWidgets: createPhoneRodWidgets(),
+    sharing,
     watchConnection: createPhoneWatchConnection(),
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
   };

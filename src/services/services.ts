@@ -7,6 +7,7 @@ import type { ExactAlarms } from './exactAlarms';
 import type { Notifier } from './notifier';
 import type { PhotoPicker, PhotoStore } from './photos';
 import type { RodWidgets } from './rodWidgets';
+import type { Sharing } from './sharing';
 import type { WatchConnection } from './watchConnection';
 
 /** Everything that the app needs from its environment. An entry point supplies it. */
@@ -32,6 +33,7 @@ export interface Services {
   billing: Billing;
   exactAlarms: ExactAlarms;
   rodWidgets: RodWidgets;
+  sharing: Sharing;
   watchConnection: WatchConnection;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
