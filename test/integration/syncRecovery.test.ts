@@ -1,0 +1,128 @@
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { Client } from 'pg';
+import { writeEntitlement } from '../../src/db/entitlement';
+import { findRecord } from '../../src/db/records';
+import { listRejectedRecords } from '../../src/db/syncMeta';
+import { getUnsyncedCounts } from '../../src/db/unsyncedCounts';
+import { loadPhotoFile } from '../../src/lib/photos/loadPhotoFile';
+import { requestFullSync } from '../../src/lib/sync/requestSync';
+import { buildCatch, buildEntitlement } from '../builders';
+import { insertRecords } from '../logFixtures';
+import { setUpTestServer } from '../sync/setUpTestServer';
+import {
+  createDevicePair,
+  insertCatch,
+  insertCatchWithPhoto,
+  listServerPhotoIds,
+  syncDevices,
+} from '../sync/syncFixtures';
+
+const getServer = setUpTestServer();
+
+describe('a rejected record', () => {
+  async function createRejectedCatch() {
+    const { phone, tablet } = await createDevicePair(getServer());
+    const invalidCatch = buildCatch({ weightKg: 75 });
+    const validCatch = buildCatch();
+    await insertRecords(phone, { catch: [invalidCatch, validCatch] });
+    await syncDevices(phone, tablet);
+    return { phone, tablet, invalidCatch, validCatch };
+  }
+
+  it('does not block the rest of its batch', async () => {
+    const { tablet, validCatch } = await createRejectedCatch();
+
+    expect(await findRecord(tablet.database, 'catch', validCatch.id)).toEqual(validCatch);
+  });
+
+  it("is listed with the server's reason", async () => {
+    const { phone, invalidCatch } = await createRejectedCatch();
+
+    const [rejectedRecord] = await listRejectedRecords(phone.database, 10);
+
+    expect(rejectedRecord?.id).toBe(invalidCatch.id);
+    expect(rejectedRecord?.reason).toContain('weightKg');
+  });
+
+  it('is pushed again after an edit', async () => {
+    const { phone, tablet, invalidCatch } = await createRejectedCatch();
+    const correctedCatch = { ...invalidCatch, weightKg: 7.5 };
+
+    await insertRecords(phone, { catch: [correctedCatch] });
+    await syncDevices(phone, tablet);
+
+    expect(await findRecord(tablet.database, 'catch', invalidCatch.id)).toEqual(correctedCatch);
+  });
+
+  it('is pending again after Sync now', async () => {
+    const { phone } = await createRejectedCatch();
+
+    await requestFullSync(phone);
+
+    expect(await getUnsyncedCounts(phone.database)).toMatchObject({
+      pendingRecordCount: 1,
+      rejectedRecordCount: 0,
+    });
+  });
+});
+
+describe('an expired entitlement', () => {
+  const EXPIRED_ENTITLEMENT = buildEntitlement({ status: 'expired' });
+
+  it('uploads no record and no photo', async () => {
+    const { phone, tablet } = await createDevicePair(getServer());
+    const { session } = await insertCatchWithPhoto(phone);
+    await writeEntitlement(phone.database, EXPIRED_ENTITLEMENT);
+
+    await syncDevices(phone, tablet);
+
+    expect(await findRecord(tablet.database, 'session', session.id)).toBeNull();
+    expect(listServerPhotoIds(getServer(), phone)).toEqual([]);
+  });
+
+  it('still downloads records and photos', async () => {
+    const { phone, tablet } = await createDevicePair(getServer());
+    const { photo } = await insertCatchWithPhoto(phone);
+    await writeEntitlement(tablet.database, EXPIRED_ENTITLEMENT);
+
+    await syncDevices(phone, tablet);
+
+    expect(await loadPhotoFile(tablet, photo.id)).toMatchObject({ status: 'available' });
+  });
+});
+
+describe('a server restored from an older backup', () => {
+  async function restoreEmptyBackup(userId: string) {
+    const { databaseUrl, photoDirectory } = getServer();
+    const client = new Client(databaseUrl);
+    await client.connect();
+    await client.query('DELETE FROM records WHERE user_id = $1', [userId]);
+    await client.query('UPDATE sync_state SET sync_epoch = gen_random_uuid()');
+    await client.end();
+    await rm(path.join(photoDirectory, userId), { recursive: true, force: true });
+  }
+
+  it('gets its lost records back from a device', async () => {
+    const { phone, tablet } = await createDevicePair(getServer());
+    const { catchRecord } = await insertCatch(phone);
+    await syncDevices(phone);
+    await restoreEmptyBackup(phone.user.id);
+
+    await syncDevices(phone, tablet);
+
+    expect(await findRecord(tablet.database, 'catch', catchRecord.id)).toEqual(catchRecord);
+  });
+
+  it('gets a lost photo back from a device that only downloaded it', async () => {
+    const { phone, tablet } = await createDevicePair(getServer());
+    const { photo } = await insertCatchWithPhoto(phone);
+    await syncDevices(phone, tablet);
+    await loadPhotoFile(tablet, photo.id);
+    await restoreEmptyBackup(phone.user.id);
+
+    await syncDevices(tablet);
+
+    expect(listServerPhotoIds(getServer(), tablet)).toEqual([photo.id]);
+  });
+});
