@@ -1,5 +1,4 @@
 import { rm } from 'node:fs/promises';
-import path from 'node:path';
 import { Client } from 'pg';
 import { writeEntitlement } from '../../src/db/entitlement';
 import { findRecord } from '../../src/db/records';
@@ -12,6 +11,7 @@ import { insertRecords } from '../logFixtures';
 import { setUpTestServer } from '../sync/setUpTestServer';
 import {
   createDevicePair,
+  getServerPhotoDirectory,
   insertCatch,
   insertCatchWithPhoto,
   listServerPhotoIds,
@@ -94,13 +94,12 @@ describe('an expired entitlement', () => {
 
 describe('a server restored from an older backup', () => {
   async function restoreEmptyBackup(userId: string) {
-    const { databaseUrl, photoDirectory } = getServer();
-    const client = new Client(databaseUrl);
+    const client = new Client(getServer().databaseUrl);
     await client.connect();
     await client.query('DELETE FROM records WHERE user_id = $1', [userId]);
     await client.query('UPDATE sync_state SET sync_epoch = gen_random_uuid()');
     await client.end();
-    await rm(path.join(photoDirectory, userId), { recursive: true, force: true });
+    await rm(getServerPhotoDirectory(getServer(), userId), { recursive: true, force: true });
   }
 
   it('gets its lost records back from a device', async () => {

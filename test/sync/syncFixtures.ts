@@ -54,9 +54,13 @@ export async function insertCatchWithPhoto(
   return { session, catchRecord, photo };
 }
 
+export function getServerPhotoDirectory({ photoDirectory }: TestServer, userId: string): string {
+  return path.join(photoDirectory, 'users', userId);
+}
+
 /** Returns the ids of the account's photo files on the server, sorted. */
 export function listServerPhotoIds(server: TestServer, { user }: Pick<Credentials, 'user'>) {
-  const directory = path.join(server.photoDirectory, user.id);
+  const directory = getServerPhotoDirectory(server, user.id);
   const fileNames = existsSync(directory) ? readdirSync(directory) : [];
   return fileNames.map((fileName) => path.basename(fileName, '.jpg')).sort();
 }
