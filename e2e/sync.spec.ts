@@ -39,7 +39,7 @@ test('acceptance 10: a session ended on one device appears on another, with its 
   await tablet.getByRole('button', { name: 'Sync now' }).click();
   await tablet.getByRole('button', { name: 'Back', exact: true }).click();
 
-  const sessionCard = tablet.getByRole('button', { name: /North Bank.*23\.4/ });
+  const sessionCard = tablet.getByRole('button', { name: /Heron Lake.*23\.4/ });
   await expect(sessionCard.locator('img')).toHaveAttribute('src', /^blob:/);
   await expect(sessionCard.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
   await expect(tablet.getByText('Fishing now')).toBeHidden();

@@ -36,16 +36,24 @@ function readNotes(devices: AccountContext[], { id }: Catch) {
   );
 }
 
-it('copies a log of several pages, with every record type, unchanged', async () => {
+it('copies a log of several pages unchanged', async () => {
   const { phone, tablet } = await createDevicePair(getServer());
   await writeSampleLog(phone.database, generateSampleLog());
   await updateSettings(phone, { unitWeight: 'lb' });
+
+  await syncDevices(phone, tablet);
+
+  expect(await readSyncedTables(tablet)).toEqual(await readSyncedTables(phone));
+});
+
+it('copies the nested rods of a setup template', async () => {
+  const { phone, tablet } = await createDevicePair(getServer());
   const template = { id: randomUUID(), name: 'Default', rods: [buildRodPlan()], markers: [] };
   await insertRecords(phone, { setupTemplate: [template] });
 
   await syncDevices(phone, tablet);
 
-  expect(await readSyncedTables(tablet)).toEqual(await readSyncedTables(phone));
+  expect(await findRecord(tablet.database, 'setupTemplate', template.id)).toEqual(template);
 });
 
 describe('conflicts', () => {
