@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  containsTime,
+  listRemainingHours,
+  type ScoredHour,
+} from '../../domain/forecast/scoredHours';
+import type { ReadyForecast } from '../../hooks/useForecast';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useServices } from '../../services/ServicesContext';
+import { ListCard } from '../common/ListCard';
+import { Notice } from '../common/Notice';
+import { SectionHeader } from '../common/SectionHeader';
+import { WeatherCredit } from '../weather/WeatherCredit';
+import { ActivityCard } from './ActivityCard';
+import { BestWindows } from './BestWindows';
+import { DaySelector } from './DaySelector';
+import { HourRow } from './HourRow';
+import { MISSING_FORECAST_ICONS } from './missingForecastIcons';
+
+interface ForecastDetailsProps {
+  state: ReadyForecast;
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
+
+export function ForecastDetails({
+  state: { forecast, today, days, now, problem },
+  isRefreshing,
+  onRefresh,
+}: ForecastDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAge } = useFormatter();
+  const { playHaptic } = useServices();
+  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const [selectedAt, setSelectedAt] = useState<number | null>(null);
+
+  const day = days.find(({ date }) => date === selectedDate) ?? today;
+  const currentHour = day.hours.find((hour) => containsTime(hour, now));
+  const selectedHour = day.hours.find(({ at }) => at === selectedAt) ?? currentHour ?? day.bestHour;
+  const age = formatAge(forecast.fetchedAt, now);
+  const retryAction = { label: t('common.retry'), onPress: onRefresh, isDisabled: isRefreshing };
+
+  function selectHour({ at }: ScoredHour): void {
+    playHaptic('selection');
+    setSelectedAt(at);
+  }
+
+  return (
+    <>
+      {problem && (
+        <Notice
+          icon={MISSING_FORECAST_ICONS[problem]}
+          message={t(`forecast.stored.${problem}`, { age })}
+          action={problem === 'failed' ? retryAction : undefined}
+        />
+      )}
+      <DaySelector days={days} selectedDate={day.date} onSelect={setSelectedDate} />
+      <ActivityCard
+        day={day}
+        lat={forecast.position.lat}
+        now={now}
+        selectedHour={selectedHour}
+        onHourSelect={selectHour}
+      />
+      <BestWindows day={day} now={now} onHourSelect={selectHour} />
+      <SectionHeader label={t('forecast.hourly')} value={t('forecast.updated', { age })} />
+      <ListCard role="list">
+        {listRemainingHours(day.hours, now).map((hour) => (
+          <HourRow key={hour.at} hour={hour} isCurrent={hour === currentHour} />
+        ))}
+      </ListCard>
+      <WeatherCredit sources={[forecast]} />
+    </>
+  );
+}

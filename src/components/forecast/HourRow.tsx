@@ -1,0 +1,91 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing, typography } from '../../constants/theme';
+import type { ScoredHour } from '../../domain/forecast/scoredHours';
+import { useWeatherFormats } from '../../hooks/useWeatherFormats';
+import { joinParts } from '../../i18n/formats/joinParts';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { SkyIcon } from '../weather/SkyIcon';
+import { useReadingItems, type ReadingItem } from '../weather/useReadingItems';
+
+const BADGE_TONES = { Low: 'error', Fair: 'neutral', Good: 'good' } as const;
+
+interface HourRowProps {
+  hour: ScoredHour;
+  isCurrent: boolean;
+}
+
+/** Memoized, because a drag across the activity chart renders its parent for each bar. */
+export const HourRow = memo(function HourRow({ hour, isCurrent }: HourRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatActivity, formatSpotTime, formatTemperature, formatWeather } = useWeatherFormats();
+  const { wind, pressure, cloud, rain } = useReadingItems(hour, hour.pressureTrend);
+  const description = joinParts(
+    formatSpotTime(hour),
+    formatActivity(hour.activity),
+    formatWeather(hour),
+    ...[cloud, rain].map(
+      ({ label, value }) => value && t('weather.labelledReading', { label, value }),
+    ),
+  );
+
+  return (
+    <View accessible role="listitem" aria-label={description} style={styles.row}>
+      <View style={styles.narrowColumn}>
+        <AppText variant="control" color={isCurrent ? colors.accent : colors.textPrimary} isTabular>
+          {isCurrent ? t('forecast.now') : formatSpotTime(hour)}
+        </AppText>
+        <View style={styles.reading}>
+          <SkyIcon sky={hour.sky} size={sizes.iconSmall} color={colors.textPrimary} />
+          <AppText variant="control">{formatTemperature(hour.tempC)}</AppText>
+        </View>
+      </View>
+      <View style={styles.wideColumn}>
+        <Reading {...wind} />
+        <Reading {...pressure} />
+      </View>
+      <View style={styles.mediumColumn}>
+        <Reading {...cloud} />
+        <Reading {...rain} />
+      </View>
+      <Badge
+        label={formatActivity(hour.activity)}
+        tone={hour.activity ? BADGE_TONES[hour.activity.label] : 'neutral'}
+        style={styles.badge}
+      />
+    </View>
+  );
+});
+
+function Reading({ icon, value }: ReadingItem): ReactElement | null {
+  if (value === null) return null;
+
+  return (
+    <View style={styles.reading}>
+      {icon}
+      <AppText variant="caption">{value}</AppText>
+    </View>
+  );
+}
+
+// The minimum widths align the columns of all rows. Large text wraps the columns instead.
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
+  narrowColumn: { flexGrow: 1, minWidth: '17%' },
+  wideColumn: { flexGrow: 1, minWidth: '33%' },
+  mediumColumn: { flexGrow: 1, minWidth: '23%' },
+  badge: { justifyContent: 'center', minWidth: '25%', paddingHorizontal: spacing.xs },
+  reading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: typography.control.lineHeight,
+  },
+});
