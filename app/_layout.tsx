@@ -33,6 +33,7 @@ function RootStack(): ReactElement {
           <Stack.Screen name="catch/new" options={MODAL_OPTIONS} />
           <Stack.Screen name="catch/[id]" />
           <Stack.Screen name="catch/edit" options={MODAL_OPTIONS} />
+          <Stack.Screen name="forecast" />
           <Stack.Screen name="settings/index" />
           <Stack.Screen name="settings/sign-in" />
           <Stack.Screen name="paywall" options={MODAL_OPTIONS} />

@@ -6,6 +6,7 @@ import { EmptyState } from '../../src/components/common/EmptyState';
 import { LoadingPlaceholder } from '../../src/components/common/LoadingPlaceholder';
 import { QueryView } from '../../src/components/common/QueryView';
 import { ScreenContainer } from '../../src/components/common/ScreenContainer';
+import { ForecastStrip } from '../../src/components/forecast/ForecastStrip';
 import { ActiveSessionCard } from '../../src/components/home/ActiveSessionCard';
 import { HomeHeader } from '../../src/components/home/HomeHeader';
 import { LastSessionSection } from '../../src/components/home/LastSessionSection';
@@ -41,6 +42,7 @@ function HomeContent({ liveSessions, lastSession }: HomeOverview): ReactElement 
         <ActiveSessionCard key={liveSession.session.id} liveSession={liveSession} />
       ))}
       <SessionStartActions />
+      <ForecastStrip />
       {lastSession && (
         <LastSessionSection summary={lastSession} isFeatured={liveSessions.length === 0} />
       )}
@@ -58,6 +60,7 @@ function EmptyHome(): ReactElement {
       <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
       <DraftNotice />
       <NewSessionButton />
+      <ForecastStrip />
     </>
   );
 }

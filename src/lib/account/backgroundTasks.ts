@@ -4,6 +4,7 @@ import { startCatchDraftCleanup } from '../catches/draftCleanup';
 import { clearRodSnapshot, startSnapshotPublishing } from '../rodSnapshot/snapshotPublishing';
 import { startPhotoFileCleanup } from '../photos/photoFileCleanup';
 import { startSyncScheduler } from '../sync/syncScheduler';
+import { startWeatherScheduler } from '../weather/weatherScheduler';
 import type { AccountContext } from './accountContext';
 import type { StopTask } from './startEventTask';
 
@@ -23,6 +24,7 @@ export function startBackgroundTasks(context: AccountContext): () => Promise<voi
     startEntitlementRefresh(context),
     startAlertScheduling(context),
     startSyncScheduler(context),
+    startWeatherScheduler(context),
     startPhotoFileCleanup(context),
     startCatchDraftCleanup(context),
     startSnapshotPublishing(context),
