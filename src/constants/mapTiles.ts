@@ -1,6 +1,6 @@
 /** The layout of `assets/map/tiles.zip`, shared by the app and by `tools/tiles`, which writes it. */
 
-export const TILE_IMAGE_SIZE = 512;
+export const TILE_IMAGE_SIZE = 256;
 export const WORLD_MAX_ZOOM = 6;
 export const EUROPE_MAX_ZOOM = 8;
 
@@ -11,9 +11,8 @@ export const TILE_COLOURS = {
   land: '#16211F',
   water: '#12343F',
   river: '#245563',
-  urbanArea: '#1C2826',
-  road: '#2C3835',
-  border: '#4A5A57',
+  road: '#2A3734',
+  border: '#4E5E5B',
 };
 
 /** A town's name is shown from `minZoom`, the first zoom at which it overlaps no larger town's. */
