@@ -3,12 +3,12 @@ import { type Point, projectCoordinates } from './projection';
 import { type Camera, fitCamera, MAX_ZOOM, type Size } from './viewport';
 
 /** The space that a pin with its name takes, in points. */
-export const PIN_SIZE: Size = { width: 96, height: 56 };
+export const PIN_SIZE: Size = { width: 80, height: 48 };
 
 /** Spots whose pins would overlap. It is drawn at its first spot. */
 export type Cluster<T extends Coordinates> = [T, ...T[]];
 
-function doPinsOverlap(first: Point, second: Point): boolean {
+export function doPinsOverlap(first: Point, second: Point): boolean {
   return (
     Math.abs(first.x - second.x) < PIN_SIZE.width && Math.abs(first.y - second.y) < PIN_SIZE.height
   );

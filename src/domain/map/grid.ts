@@ -8,7 +8,7 @@ const MAX_SCALE_LENGTH = 110;
  * The zoom levels beyond the last tile level over which enlarged tiles fade out. Android draws no
  * tile more than three levels from an existing one, so the fade ends before a fourth is requested.
  */
-const FADE_LEVELS = { start: 1.5, end: 3.4 };
+const FADE_LEVELS = { start: 2, end: 3.4 };
 
 interface MapScale {
   metres: number;

@@ -10,6 +10,7 @@ export const map = {
   unratedPin: 'New',
   ratedPinLabel: '{{name}} pin, rated {{rating}} out of 5',
   unratedPinLabel: '{{name}} pin, not rated',
+  otherSpotCount: '+{{number}}',
   clusterLabel_one: '{{count}} spot here',
   clusterLabel_other: '{{count}} spots here',
   yourPosition: 'Your position',

@@ -1,8 +1,7 @@
 export const spots = {
   distanceAway: '{{distance}} away',
   notFished: 'Not fished yet',
-  missingTitle: 'This spot has been deleted',
-  missingMessage: 'Any sessions you fished there are still in History.',
+  missingTitle: 'Spot not found',
   location: {
     deniedTitle: 'Location is off for Bankstick',
     deniedMessage: 'Allow it in Settings, or place your spots by hand.',
@@ -58,8 +57,8 @@ export const spots = {
   },
   ratingHistory: {
     title: 'Rating over time',
-    rising: 'Getting better: from {{earlier}} to {{later}} stars',
-    falling: 'Getting worse: from {{earlier}} to {{later}} stars',
+    rising: 'Average up from {{earlier}} to {{later}} stars',
+    falling: 'Average down from {{earlier}} to {{later}} stars',
     steady: 'Steady at about {{later}} stars',
     groupedPoints_one: 'Each point is {{count}} session.',
     groupedPoints_other: 'Each point is the average of {{count}} sessions.',

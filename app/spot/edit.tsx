@@ -1,0 +1,31 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecordQueryView } from '../../src/components/common/RecordQueryView';
+import { SpotForm } from '../../src/components/spot/SpotForm';
+import { getSpotFormValues } from '../../src/domain/spotForm';
+import { useGoBack } from '../../src/hooks/useGoBack';
+import { useUpdateSpot } from '../../src/hooks/useSpotMutations';
+import { useSpotSummary } from '../../src/hooks/useSpotSummaries';
+
+export default function EditSpotScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { spotId } = useLocalSearchParams<{ spotId: string }>();
+  const spotQuery = useSpotSummary(spotId);
+  const updateMutation = useUpdateSpot(spotId);
+  const goBack = useGoBack();
+
+  return (
+    <RecordQueryView query={spotQuery} missingTitle={t('spots.missingTitle')}>
+      {(spot) => (
+        <SpotForm
+          mode="edit"
+          defaultValues={getSpotFormValues(spot)}
+          saveMutation={updateMutation}
+          onSaved={goBack}
+        />
+      )}
+    </RecordQueryView>
+  );
+}

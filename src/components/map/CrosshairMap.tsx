@@ -1,0 +1,62 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatCoordinates } from '../../domain/coordinates';
+import type { Coordinates } from '../../domain/records';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { ScreenContainer } from '../common/ScreenContainer';
+import { Crosshair } from './Crosshair';
+import { MapControls } from './MapControls';
+import { OfflineMap } from './OfflineMap';
+import { PositionMarker } from './PositionMarker';
+
+interface CrosshairMapProps {
+  header: ReactNode;
+  focusPositions: Coordinates[];
+  hint: string;
+  confirmLabel: string;
+  /** Receives the position under the crosshair, as `formatCoordinates` writes it. */
+  onConfirm: (coordinatesText: string) => void;
+  children?: ReactNode;
+}
+
+/** A whole screen on which the angler moves the map under a crosshair. */
+export function CrosshairMap({
+  header,
+  focusPositions,
+  hint,
+  confirmLabel,
+  onConfirm,
+  children,
+}: CrosshairMapProps): ReactElement {
+  const [centre, setCentre] = useState<Coordinates | null>(null);
+  const coordinatesText = centre ? formatCoordinates(centre) : '';
+
+  const footer = (
+    <>
+      <AppText variant="bodyStrong" align="center" isTabular>
+        {coordinatesText}
+      </AppText>
+      <AppText variant="caption" align="center">
+        {hint}
+      </AppText>
+      <Button label={confirmLabel} onPress={() => onConfirm(coordinatesText)} />
+    </>
+  );
+
+  return (
+    <ScreenContainer header={header} footer={footer} isScrollable={false} isPadded={false}>
+      <OfflineMap focusPositions={focusPositions} onCameraChange={setCentre} style={styles.map}>
+        <PositionMarker />
+        <Crosshair />
+        {children}
+        <MapControls />
+      </OfflineMap>
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});

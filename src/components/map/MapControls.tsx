@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TILE_COLOURS } from '../../constants/mapTiles';
+import { colors, spacing } from '../../constants/theme';
+import { clamp } from '../../domain/map/projection';
+import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/viewport';
+import { useMap } from '../../hooks/useMap';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { ArchiveNotice } from './ArchiveNotice';
+import { LocateButton } from './LocateButton';
+import { ScaleBar } from './ScaleBar';
+
+/** The scale, credits, notices and buttons along the bottom of a map that can be moved. */
+export function MapControls(): ReactElement {
+  const { t } = useTranslation();
+  const { viewport, moveCamera } = useMap();
+
+  function changeZoom(levelCount: number): void {
+    moveCamera({ ...viewport, zoom: clamp(viewport.zoom + levelCount, MIN_ZOOM, MAX_ZOOM) });
+  }
+
+  return (
+    <View style={styles.controls}>
+      <View style={styles.information}>
+        <ArchiveNotice />
+        <View style={styles.legend}>
+          <ScaleBar />
+          <AppText variant="axis" color={colors.textMuted}>
+            {t('map.credits')}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.buttons}>
+        <IconButton
+          variant="outline"
+          icon="add"
+          label={t('map.zoomIn')}
+          onPress={() => changeZoom(1)}
+        />
+        <IconButton
+          variant="outline"
+          icon="remove"
+          label={t('map.zoomOut')}
+          onPress={() => changeZoom(-1)}
+        />
+        <LocateButton />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The bottom offset leaves the native map's own logo and legal link uncovered.
+  controls: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: spacing.xxl,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  information: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+  legend: {
+    alignSelf: 'flex-start',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: spacing.sm,
+    backgroundColor: TILE_COLOURS.land,
+    pointerEvents: 'none',
+  },
+  buttons: { gap: spacing.sm },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TILE_COLOURS } from '../../constants/mapTiles';
+import { getGridOrigin, getMapScale } from '../../domain/map/grid';
+import { useMap } from '../../hooks/useMap';
+
+/** Covers the tiles where they are too coarse to help. A cell is as long as the scale bar. */
+export function MapGrid({ opacity }: { opacity: number }): ReactElement | null {
+  const { viewport } = useMap();
+  if (opacity === 0) return null;
+
+  const cellLength = getMapScale(viewport).length;
+  const origin = getGridOrigin(viewport);
+
+  function listLinePositions(start: number, end: number): number[] {
+    const lineCount = Math.ceil((end - start) / cellLength);
+    return Array.from({ length: lineCount }, (_, index) => start + index * cellLength);
+  }
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.grid, { opacity }]}>
+      {listLinePositions(origin.x, viewport.width).map((left, index) => (
+        <View key={index} style={[styles.line, styles.verticalLine, { left }]} />
+      ))}
+      {listLinePositions(origin.y, viewport.height).map((top, index) => (
+        <View key={index} style={[styles.line, styles.horizontalLine, { top }]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { backgroundColor: TILE_COLOURS.land, pointerEvents: 'none' },
+  line: { position: 'absolute', backgroundColor: TILE_COLOURS.road },
+  verticalLine: { width: 1, height: '100%' },
+  horizontalLine: { width: '100%', height: 1 },
+});

@@ -1,0 +1,51 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../constants/theme';
+import { doPinsOverlap } from '../../domain/map/clusters';
+import { getScreenPoint } from '../../domain/map/viewport';
+import type { Coordinates } from '../../domain/records';
+import { useMap } from '../../hooks/useMap';
+import { useVisibleTowns } from '../../hooks/useTileArchive';
+import type { Town } from '../../lib/map/towns';
+import type { TileArchive } from '../../services/maps';
+import { MapMarker } from './MapMarker';
+import { MapText } from './MapText';
+
+interface TownLabelsProps {
+  archive: TileArchive;
+  /** A name that a pin at one of these would partly cover is left out. */
+  pinPositions: Coordinates[];
+}
+
+/** Names are text and not part of the tile images, so they stay sharp at every zoom. */
+export function TownLabels({ archive, pinPositions }: TownLabelsProps): ReactElement {
+  const { viewport } = useMap();
+  const pinPoints = pinPositions.map((position) => getScreenPoint(viewport, position));
+  const towns = useVisibleTowns(archive, viewport).filter((town) => {
+    const townPoint = getScreenPoint(viewport, town);
+    return !pinPoints.some((pinPoint) => doPinsOverlap(pinPoint, townPoint));
+  });
+
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.passive]}>
+      {towns.map((town) => (
+        <TownLabel key={`${town.lat},${town.lon}`} town={town} />
+      ))}
+    </View>
+  );
+}
+
+const TownLabel = memo(function TownLabel({ town }: { town: Town }) {
+  return (
+    <MapMarker coordinates={town}>
+      <MapText color={colors.textMuted} style={styles.passive}>
+        {town.name}
+      </MapText>
+    </MapMarker>
+  );
+});
+
+const styles = StyleSheet.create({
+  passive: { pointerEvents: 'none' },
+});

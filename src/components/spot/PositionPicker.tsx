@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+
+import type { Coordinates } from '../../domain/records';
+import { usePosition } from '../../hooks/usePosition';
+import { useSpotSummaries } from '../../hooks/useSpotSummaries';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { CrosshairMap } from '../map/CrosshairMap';
+import { SpotPins } from '../map/SpotPins';
+
+interface PositionPickerProps {
+  initialCoordinates: Coordinates | null;
+  onConfirm: (coordinatesText: string) => void;
+  onClose: () => void;
+}
+
+/** Open for as long as it is mounted. The saved spots are shown for orientation. */
+export function PositionPicker({
+  initialCoordinates,
+  onConfirm,
+  onClose,
+}: PositionPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: spots = [] } = useSpotSummaries();
+  const position = usePosition();
+  // A position fix that arrives later must not move the map under the angler's finger.
+  const [centre] = useState(initialCoordinates ?? position);
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <CrosshairMap
+        header={
+          <ScreenHeader title={t('map.placeTitle')} navigation="close" onNavigate={onClose} />
+        }
+        focusPositions={centre ? [centre] : spots}
+        hint={t('map.placeHint')}
+        confirmLabel={t('map.usePosition')}
+        onConfirm={onConfirm}
+      >
+        <SpotPins spots={spots} />
+      </CrosshairMap>
+    </Modal>
+  );
+}

@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import type { SectorTotals } from '../../domain/sectors';
+import { calculateRatePerRodHour, isSmallSample } from '../../domain/setupRanking';
+import { useFormatter } from '../../hooks/useFormatter';
+import { joinParts } from '../../i18n/formats/joinParts';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { SectionHeader } from '../common/SectionHeader';
+import { StarRating } from '../common/StarRating';
+
+const COLLAPSED_ROW_COUNT = 5;
+
+export function SectorsCard({ sectors }: { sectors: SectorTotals[] }): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleSectors = isExpanded ? sectors : sectors.slice(0, COLLAPSED_ROW_COUNT);
+  const toggleAction = {
+    label: isExpanded ? t('spots.detail.showFewerSectors') : t('spots.detail.showAllSectors'),
+    onPress: () => setIsExpanded(!isExpanded),
+  };
+
+  return (
+    <Card>
+      <SectionHeader
+        label={t('spots.detail.sectors')}
+        action={sectors.length > COLLAPSED_ROW_COUNT ? toggleAction : undefined}
+      />
+      {visibleSectors.map((sector) => (
+        <SectorRow key={sector.name ?? ''} sector={sector} />
+      ))}
+    </Card>
+  );
+}
+
+function SectorRow({ sector }: { sector: SectorTotals }): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { name, sessionCount, catchCount, rodHours, averageRating } = sector;
+
+  const evidence = joinParts(
+    t('spots.detail.catchRate', {
+      rate: formatNumber(calculateRatePerRodHour(catchCount, rodHours), 2, 2),
+    }),
+    t('common.sessionCount', { count: sessionCount }),
+    isSmallSample(rodHours) && t('spots.detail.smallSample'),
+  );
+
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{name ?? t('spots.detail.noSector')}</AppText>
+        <AppText variant="caption">{sessionCount > 0 ? evidence : t('spots.notFished')}</AppText>
+      </View>
+      {averageRating !== null && <StarRating rating={averageRating} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { colors } from '../../constants/theme';
+import { formatCoordinates } from '../../domain/coordinates';
+import type { SpotSummary } from '../../domain/spotSummary';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useAccessGate } from '../../hooks/useEntitlement';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useDeleteSpot } from '../../hooks/useSpotMutations';
+import { IconButton } from '../common/IconButton';
+import { HeroHeader } from '../photo/HeroHeader';
+
+export function SpotHeader({
+  spot,
+  isCollapsed,
+}: {
+  spot: SpotSummary;
+  isCollapsed: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const runWithAccess = useAccessGate();
+  const requestConfirmation = useConfirmation();
+  const deleteMutation = useDeleteSpot();
+  const goBack = useGoBack();
+
+  function openEditor(): void {
+    router.navigate({ pathname: '/spot/edit', params: { spotId: spot.id } });
+  }
+
+  function confirmDeletion(): void {
+    requestConfirmation({
+      title: t('spots.detail.deleteTitle', { name: spot.name }),
+      message:
+        spot.sessionCount > 0
+          ? t('spots.detail.deleteFishedMessage', { count: spot.sessionCount })
+          : t('spots.detail.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+      onConfirm: () => deleteMutation.mutate(spot.id, { onSuccess: goBack }),
+    });
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon="create-outline"
+        label={t('spots.detail.edit')}
+        color={colors.accent}
+        onPress={() => runWithAccess(openEditor)}
+      />
+      <IconButton
+        icon="trash-outline"
+        label={t('spots.detail.delete')}
+        color={colors.accent}
+        onPress={() => runWithAccess(confirmDeletion)}
+      />
+    </>
+  );
+  return (
+    <HeroHeader
+      title={spot.name}
+      subtitle={formatCoordinates(spot)}
+      isCollapsed={isCollapsed}
+      actions={actions}
+    />
+  );
+}
