@@ -1,7 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizes, spacing } from '../../constants/theme';
 import { hasFullAccess, type Entitlement, type PlanId } from '../../domain/access';
 import { usePlans, useStoreRequests } from '../../hooks/useBilling';
 import { usePaywallExit } from '../../hooks/usePaywallNavigation';
+import { BrandMark } from '../common/BrandMark';
 import { DepthContours } from '../common/DepthContours';
 import { ScreenContainer } from '../common/ScreenContainer';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -14,7 +17,11 @@ import { PlanList } from './PlanList';
 import { PurchaseButton } from './PurchaseButton';
 import { RestoreButton } from './RestoreButton';
 
+/** In a shorter window, the brand mark would push the plans out of view. */
+const MIN_TALL_WINDOW_HEIGHT = 800;
+
 export function Paywall({ entitlement }: { entitlement: Entitlement | null }): ReactElement {
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const plansQuery = usePlans();
   const requests = useStoreRequests();
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>(entitlement?.plan ?? 'yearly');
@@ -40,11 +47,14 @@ export function Paywall({ entitlement }: { entitlement: Entitlement | null }): R
         </>
       }
     >
-      <PaywallHeadline
-        entitlement={entitlement}
-        isTrialEligible={selectedPlan?.isTrialEligible ?? false}
-      />
-      <BenefitList />
+      <View style={styles.offer}>
+        {isTallWindow && <BrandMark size={sizes.thumbnail} />}
+        <PaywallHeadline
+          entitlement={entitlement}
+          isTrialEligible={selectedPlan?.isTrialEligible ?? false}
+        />
+        <BenefitList />
+      </View>
       <PlanList
         query={plansQuery}
         selectedPlanId={selectedPlanId}
@@ -54,3 +64,7 @@ export function Paywall({ entitlement }: { entitlement: Entitlement | null }): R
     </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  offer: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+});

@@ -11,6 +11,7 @@ import { formatDateRange } from '../../i18n/formats/formatDateRange';
 import { useServices } from '../../services/ServicesContext';
 import { Chip } from '../common/Chip';
 import { ChipGroup } from '../common/ChipGroup';
+import { SectionHeader } from '../common/SectionHeader';
 import { DateRangeSheet } from '../filters/DateRangeSheet';
 
 interface PeriodFilterChipProps {
@@ -57,6 +58,7 @@ export function PeriodFilterChip({ period, onChange }: PeriodFilterChipProps): R
               onChange(preset);
             }}
           />
+          <SectionHeader label={t('history.customRange')} />
         </DateRangeSheet>
       )}
     </>

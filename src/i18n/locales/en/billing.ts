@@ -1,6 +1,6 @@
 export const billing = {
   headlines: {
-    trialOffer: 'Your first month is free',
+    trialOffer: 'Your first month is\u00A0free',
     subscribe: 'Every rod timed, every fish logged',
     expired: 'Pick up where you left off',
     trial_one: '{{count}} day left in your free month',
