@@ -1,16 +1,29 @@
-import type { UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { deleteSessionDraft } from '../db/sessionDraft';
 import type { SetupPlan } from '../domain/records';
 import type { SessionDraft } from '../domain/sessionDraft';
 import { saveDefaultSetup } from '../lib/setup/defaultSetup';
 import { changeSessionDraft } from '../lib/setup/sessionDrafts';
+import { LOG_QUERY_KEY } from './queryClient';
+import { useAccountContext } from './useAccount';
+import { useErrorHandler } from './useErrorHandler';
 import { useLogMutation } from './useLogMutation';
+import { SETUP_SOURCES_KEY } from './useSetupQueries';
 
 export type DraftChange = (draft: SessionDraft) => SessionDraft;
 
 /** A change applies to the stored draft, so taps that outrun a render are all kept. */
 export function useChangeDraft(): UseMutationResult<SessionDraft, Error, DraftChange> {
-  return useLogMutation(changeSessionDraft);
+  const context = useAccountContext();
+  const queryClient = useQueryClient();
+  const handleError = useErrorHandler();
+  return useMutation({
+    mutationFn: (change) => changeSessionDraft(context, change),
+    // `useLogMutation` would also recalculate the suggestion, from every cast made at the spot.
+    onSuccess: () =>
+      void queryClient.invalidateQueries({ queryKey: [LOG_QUERY_KEY, SETUP_SOURCES_KEY] }),
+    onError: handleError,
+  });
 }
 
 export function useDiscardDraft(): UseMutationResult<void, Error, void> {

@@ -7,8 +7,10 @@ import { loadSetupSources, type SetupSources } from '../lib/setup/sessionDrafts'
 import { listLastMarkers, loadSetupSuggestion } from '../lib/setup/spotHistory';
 import { useLogQuery } from './useLogQuery';
 
+export const SETUP_SOURCES_KEY = 'setupSources';
+
 export function useSetupSources(): UseQueryResult<SetupSources> {
-  return useLogQuery(['setupSources'], loadSetupSources);
+  return useLogQuery([SETUP_SOURCES_KEY], loadSetupSources);
 }
 
 export function useSetupSuggestion(spotId: string): UseQueryResult<SetupSuggestion | null> {

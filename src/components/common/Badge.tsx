@@ -34,7 +34,7 @@ export function Badge({
     <View style={[styles.badge, { backgroundColor: fill }, style]}>
       {hasDot && <Icon name="ellipse" size={spacing.sm} color={content} />}
       {icon && <Icon name={icon} size={typography.captionStrong.fontSize} color={content} />}
-      <AppText variant="captionStrong" color={content} style={styles.label}>
+      <AppText variant="captionStrong" color={content} isTabular style={styles.label}>
         {label}
       </AppText>
     </View>

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../constants/theme';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { AppRefreshControl } from './AppRefreshControl';
 
 interface ScreenContainerProps {
   children: ReactNode;
@@ -45,13 +46,7 @@ export function ScreenContainer({
     paddingRight: insets.right,
   };
   const refreshControl = onRefresh && (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={onRefresh}
-      tintColor={colors.accent}
-      colors={[colors.accent]}
-      progressBackgroundColor={colors.raised}
-    />
+    <AppRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
   );
 
   // An edge-to-edge Android window is not resized for the keyboard, so both platforms pad.

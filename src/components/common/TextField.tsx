@@ -56,6 +56,8 @@ export function TextField({
             aria-label={label}
             // iOS number pads have no return key. This label adds a native bar with one above them.
             inputAccessoryViewButtonLabel={t('common.done')}
+            // iOS scrolls a multiline field clear of the keyboard only if it does not scroll itself.
+            scrollEnabled={!inputProps.multiline}
             keyboardAppearance="dark"
             maxFontSizeMultiplier={2}
             placeholderTextColor={colors.textMuted}

@@ -2,12 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { appendRod, removeRod, replaceRod } from '../../domain/draftChanges';
 import { MAX_ROD_COUNT } from '../../domain/limits';
+import type { RodPlan } from '../../domain/records';
 import type { SessionDraft } from '../../domain/sessionDraft';
-import { MINUTE_MS } from '../../domain/time';
 import { useChangeDraft, type DraftChange } from '../../hooks/useDraftMutations';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRodDefaults } from '../../hooks/useRodDefaults';
 import { useSetupSuggestion } from '../../hooks/useSetupQueries';
+import { joinParts } from '../../i18n/formats/joinParts';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { RodDot } from '../common/RodDot';
@@ -23,6 +24,16 @@ export function DraftRodList({ draft }: { draft: SessionDraft }): ReactElement {
   const { data: suggestion } = useSetupSuggestion(draft.spotId);
   const [editedSlotIndex, setEditedSlotIndex] = useState<number | null>(null);
   const appliedSlots = (draft.rodsBeforeSuggestion && suggestion?.slots) ?? [];
+
+  function describeRod(rod: RodPlan): string {
+    const hasTackle = rod.rig !== '' || rod.hookBait !== '';
+    const marker = draft.markers.find(({ id }) => id === rod.markerId);
+    return joinParts(
+      formatter.formatSetup(rod),
+      marker?.label,
+      !hasTackle && t('setup.rods.tackleHint'),
+    );
+  }
 
   return (
     <>
@@ -42,9 +53,9 @@ export function DraftRodList({ draft }: { draft: SessionDraft }): ReactElement {
               key={rod.colour}
               leading={<RodDot color={rod.colour} />}
               title={rod.name}
-              subtitle={formatter.formatSetup(rod)}
+              subtitle={describeRod(rod)}
               footnote={appliedSlot && formatEvidence(appliedSlot, formatter)}
-              value={formatter.formatDuration(rod.timerMinutes * MINUTE_MS)}
+              value={t('formats.minutes', { minutes: rod.timerMinutes })}
               hasChevron
               onPress={() => setEditedSlotIndex(slotIndex)}
             />

@@ -49,7 +49,7 @@ export function RodSetupFooter({
       <Button
         label={t('setup.rods.start')}
         icon="play"
-        isBusy={startMutation.isPending}
+        isBusy={startMutation.isPending || startMutation.isSuccess}
         isDisabled={hasRunningSession}
         onPress={() => startMutation.mutate(draft)}
       />
