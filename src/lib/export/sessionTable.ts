@@ -1,0 +1,48 @@
+import moment from 'moment';
+import { listSessionExportRows, type SessionExportRow } from '../../db/export/sessionRows';
+import { getLocalUtcOffsetMinutes } from '../../domain/sessionTimes';
+import { convertWeight, roundToDecimals, type CsvTable } from './csvTable';
+
+export const SESSION_TABLE: CsvTable<SessionExportRow> = {
+  name: 'sessions',
+  listRows: listSessionExportRows,
+  listColumns: ({ t, unitWeight }) => [
+    { name: 'start', getValue: (row) => formatLocalTime(row.startedAt, row.utcOffsetMinutes) },
+    { name: 'end', getValue: formatEndTime },
+    { name: 'utcOffset', getValue: (row) => row.utcOffsetMinutes / 60 },
+    { name: 'title', getValue: (row) => row.title },
+    { name: 'spot', getValue: (row) => row.spotName },
+    { name: 'sector', getValue: (row) => row.sector },
+    { name: 'latitude', getValue: ({ lat }) => (lat === null ? null : roundToDecimals(lat, 5)) },
+    { name: 'longitude', getValue: ({ lon }) => (lon === null ? null : roundToDecimals(lon, 5)) },
+    { name: 'fishingType', getValue: (row) => t(`fishingTypes.${row.fishingType}`) },
+    { name: 'overnight', getValue: (row) => t(row.overnight ? 'csvExport.yes' : 'csvExport.no') },
+    { name: 'rating', getValue: (row) => row.rating },
+    { name: 'rodCount', getValue: (row) => row.rodCount },
+    { name: 'rodHours', getValue: (row) => roundToDecimals(row.rodHours, 2) },
+    { name: 'biteCount', getValue: (row) => row.biteCount },
+    { name: 'catchCount', getValue: (row) => row.catchCount },
+    {
+      name: 'totalWeight',
+      unit: unitWeight,
+      getValue: (row) => convertWeight(row.totalWeightKg, unitWeight),
+    },
+    {
+      name: 'bestWeight',
+      unit: unitWeight,
+      getValue: ({ bestWeightKg }) =>
+        bestWeightKg === null ? null : convertWeight(bestWeightKg, unitWeight),
+    },
+  ],
+};
+
+/** The clocks can change during an overnight session, so its end has an offset of its own. */
+function formatEndTime(row: SessionExportRow): string | null {
+  if (row.endedAt === null) return null;
+  return formatLocalTime(row.endedAt, getLocalUtcOffsetMinutes(row, row.endedAt));
+}
+
+/** "2026-10-09 06:00", which a spreadsheet reads as a date in every locale. */
+function formatLocalTime(at: number, utcOffsetMinutes: number): string {
+  return moment(at).utcOffset(utcOffsetMinutes).format('YYYY-MM-DD HH:mm');
+}
