@@ -84,7 +84,7 @@ export const analytics = {
     empty: 'Rate your sessions to compare spots and sectors.',
   },
   personalBests: {
-    title: 'Personal bests',
+    title: 'All-time personal bests',
     setInPeriod: 'Set in this period',
   },
 } as const;

@@ -7,10 +7,10 @@ export const sharing = {
   signature: 'Logged with Bankstick',
   options: {
     spotName: 'Spot name',
-    spotNameHint: 'With the sector and session title. Never coordinates.',
+    spotNameHint: 'With sector and session title',
     setup: 'Setup',
     setupHint: 'Rig, bait and stick mix',
-    quickShareHint: 'Sharing without this preview always leaves both out.',
+    quickShareHint: 'One-tap Share always leaves both out. Coordinates are never shared.',
   },
   bestFish: 'Best: {{weight}} {{species}}',
   totalWeight: 'total weight',
@@ -23,7 +23,7 @@ export const sharing = {
   },
   catch: {
     kicker: 'On the bank',
-    time: 'caught at',
+    time: 'time of bite',
     length: 'length',
     afterCast: 'after the cast',
   },

@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  calculateBiteMetric,
+  findBestHours,
+  type BiteMetric,
+  type HourWindow,
+} from '../../domain/analytics/bestHours';
+import type { BiteSample } from '../../domain/analytics/report';
+import { useFormatter } from '../../hooks/useFormatter';
+import {
+  formatBestHours,
+  formatHour,
+  formatRate,
+  formatSample,
+} from '../../i18n/formats/analyticsFormats';
+import { joinParts } from '../../i18n/formats/joinParts';
+import type { Formatter } from '../../i18n/formatter';
+import { AppText } from '../common/AppText';
+import { ChipGroup } from '../common/ChipGroup';
+import { HourBarChart } from '../common/HourBarChart';
+import { createBiteHourBars } from './biteHourBars';
+import { ReportCard } from './ReportCard';
+
+const METRICS = ['count', 'rate'] as const;
+const NO_SELECTED_HOUR = -1;
+
+/** The caption gives the sample of the best hours, until the angler touches an hour of the chart. */
+export function BiteHoursCard({ hours }: { hours: readonly BiteSample[] }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const [metric, setMetric] = useState<BiteMetric>('count');
+  const [selectedHour, setSelectedHour] = useState(NO_SELECTED_HOUR);
+  if (hours.every(({ biteCount }) => biteCount === 0)) {
+    return (
+      <ReportCard label={t('analytics.hours.title')}>
+        <AppText variant="caption">{t('analytics.hours.noBites')}</AppText>
+      </ReportCard>
+    );
+  }
+
+  const bestHours = findBestHours(hours, metric);
+  const conclusion = bestHours
+    ? formatBestHours(bestHours, formatter)
+    : t('analytics.hours.tooFewRodHours');
+  const selectedSample = hours[selectedHour];
+  const describedHours = selectedSample
+    ? { ...selectedSample, startHour: selectedHour, endHour: selectedHour + 1 }
+    : bestHours;
+  const description = describedHours ? describeHours(describedHours, metric, formatter) : '';
+
+  function selectMetric(nextMetric: BiteMetric): void {
+    setMetric(nextMetric);
+    setSelectedHour(NO_SELECTED_HOUR);
+  }
+
+  return (
+    <ReportCard label={t('analytics.hours.title')} conclusion={conclusion}>
+      <HourBarChart
+        bars={createBiteHourBars(hours, metric)}
+        summary={conclusion}
+        selection={{ index: selectedHour, onChange: setSelectedHour, description }}
+      />
+      <ChipGroup
+        label={t('analytics.hours.title')}
+        options={METRICS.map((value) => ({ value, label: t(`analytics.hours.${value}`) }))}
+        value={metric}
+        onChange={selectMetric}
+      />
+      {describedHours && <AppText variant="caption">{description}</AppText>}
+      {metric === 'rate' && <AppText variant="caption">{t('analytics.hours.rateHint')}</AppText>}
+    </ReportCard>
+  );
+}
+
+/** "05:00 – 08:00 · 12 bites in 40 rod-hours · 0.30 per rod-hour" */
+function describeHours(
+  hourWindow: Omit<HourWindow, 'hourIndexes'>,
+  metric: BiteMetric,
+  formatter: Formatter,
+): string {
+  const { t } = formatter;
+  const { startHour, endHour, biteCount, rodHours } = hourWindow;
+  const rate = formatRate(calculateBiteMetric(hourWindow, 'rate'), formatter);
+  return joinParts(
+    t('analytics.hours.span', {
+      start: formatHour(startHour, formatter),
+      end: formatHour(endHour, formatter),
+    }),
+    formatSample(t('common.biteCount', { count: biteCount }), rodHours, formatter),
+    metric === 'rate' && t('analytics.hours.biteRate', { rate }),
+  );
+}
