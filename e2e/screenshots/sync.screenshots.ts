@@ -39,6 +39,7 @@ test('sign-in required', async ({ signedInPage: page, apiUrl, credentials, reque
   await request.post(`${apiUrl}/auth/sign-out`, { headers });
   await page.reload();
   await expect(page.getByText('Sign in again')).toBeVisible();
+  await expect(page.getByText('Last session')).toBeVisible();
   await saveScreenshot(page, 'sync-sign-in-required');
 });
 

@@ -4,6 +4,7 @@ import type { components } from './schema.generated';
 type Schemas = components['schemas'];
 
 export type WireRecord = Schemas['SyncRecord'];
+export type PullPage = Schemas['PullResponse'];
 export type PushResult = Schemas['PushResult'];
 
 /** The largest number of records that the server accepts in one push. */
@@ -30,8 +31,8 @@ export async function pullRecords(
   api: ApiClient,
   cursor: string,
   signal?: AbortSignal,
-): Promise<Schemas['PullResponse']> {
-  const response = await api.get<Schemas['PullResponse']>('/sync/pull', {
+): Promise<PullPage> {
+  const response = await api.get<PullPage>('/sync/pull', {
     params: { since: cursor },
     timeout: SYNC_TIMEOUT_MS,
     signal,

@@ -1,5 +1,5 @@
 import { TOMBSTONE_VERSION, type RecordType } from '../domain/records';
-import type { SyncMeta } from '../domain/recordVersions';
+import type { RecordKey, SyncMeta } from '../domain/recordVersions';
 import type { SqlExecutor } from './database';
 
 export type StoredSyncMeta = SyncMeta & { dirty: 0 | 1 };
@@ -19,13 +19,18 @@ export function listSyncMetaByIds(
   );
 }
 
-/** Returns the dirty records that the server has not rejected. */
-export function listPendingSyncMeta(executor: SqlExecutor, limit: number): Promise<SyncMeta[]> {
+/** Returns the dirty records that the server has not rejected, in key order. */
+export function listPendingSyncMeta(
+  executor: SqlExecutor,
+  limit: number,
+  afterKey?: RecordKey,
+): Promise<SyncMeta[]> {
   return executor.getAll(
     `SELECT ${SYNC_META_COLUMNS} FROM sync_meta
-     WHERE dirty = 1 AND rejection_reason IS NULL
+     WHERE dirty = 1 AND rejection_reason IS NULL AND (record_type, record_id) > (:type, :id)
+     ORDER BY record_type, record_id
      LIMIT :limit`,
-    { limit },
+    { limit, type: afterKey?.type ?? '', id: afterKey?.id ?? '' },
   );
 }
 

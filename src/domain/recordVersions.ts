@@ -2,7 +2,9 @@ import type { RecordByType, RecordType } from './records';
 
 export type RecordVersion = { version: number; updatedAt: number };
 
-export type SyncMeta = RecordVersion & { type: RecordType; id: string };
+export type RecordKey = { type: RecordType; id: string };
+
+export type SyncMeta = RecordKey & RecordVersion;
 
 /** One version of a record. `record` is null for a tombstone. */
 export type VersionedRecord = SyncMeta & { record: RecordByType[RecordType] | null };

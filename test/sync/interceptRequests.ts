@@ -12,7 +12,7 @@ type Request = InternalAxiosRequestConfig;
 export type RequestHandler = (request: Request) => Promise<AxiosResponse>;
 
 /** Sends `request` to the server, as axios does by default. */
-export const sendRequest: RequestHandler = axios.getAdapter('http');
+export const sendRequest: RequestHandler = (request) => axios.getAdapter('http')(request);
 
 export function interceptRequests({ api }: { api: ApiClient }, handler: RequestHandler): void {
   api.defaults.adapter = handler;

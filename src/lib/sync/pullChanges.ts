@@ -1,5 +1,5 @@
 import { getApiErrorCode } from '../../api/errors';
-import { pullRecords } from '../../api/sync';
+import { pullRecords, type PullPage } from '../../api/sync';
 import type { SqlExecutor } from '../../db/database';
 import { queueAllPhotoUploads } from '../../db/photoFiles';
 import { markAllRecordsDirty } from '../../db/syncMeta';
@@ -7,6 +7,7 @@ import { INITIAL_CURSOR, readSyncCursor, writeSyncCursor } from '../../db/syncPr
 import type { AccountContext } from '../account/accountContext';
 import { applyRemoteRecords } from './applyRemoteRecords';
 import { decodeRecord } from './wireRecords';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 
 export async function pullChanges(context: AccountContext, signal?: AbortSignal): Promise<void> {
   try {
@@ -18,21 +19,27 @@ export async function pullChanges(context: AccountContext, signal?: AbortSignal)
   }
 }
 
-async function pullPages(
-  { api, database, events }: AccountContext,
-  signal?: AbortSignal,
-): Promise<void> {
-  let hasMore = true;
-  while (hasMore) {
-    const page = await pullRecords(api, await readSyncCursor(database), signal);
-    const remoteRecords = page.records.map(decodeRecord);
-    const appliedCount = await database.runTransaction(async (transaction) => {
-      await writeSyncCursor(transaction, page.cursor);
-      return applyRemoteRecords(transaction, remoteRecords);
-    });
-    if (appliedCount > 0) events.emit('recordsPulled');
-    hasMore = page.hasMore;
+/** Writes each page while the next one downloads. */
+async function pullPages(context: AccountContext, signal?: AbortSignal): Promise<void> {
+  const { api, database } = context;
+  let page = await pullRecords(api, await readSyncCursor(database), signal);
+  while (page.hasMore) {
+    const currentPage = page;
+    [page] = await Promise.all([
+      pullRecords(api, currentPage.cursor, signal),
+      yieldToEventLoop().then(() => writePage(context, currentPage)),
+    ]);
   }
+  await writePage(context, page);
+}
+
+async function writePage({ database, events }: AccountContext, page: PullPage): Promise<void> {
+  const remoteRecords = page.records.map(decodeRecord);
+  const appliedCount = await database.runTransaction(async (transaction) => {
+    await writeSyncCursor(transaction, page.cursor);
+    return applyRemoteRecords(transaction, remoteRecords);
+  });
+  if (appliedCount > 0) events.emit('recordsPulled');
 }
 
 /** The server was restored from a backup, so it may lack anything that this device holds. */

@@ -1,6 +1,6 @@
 import { group } from 'd3-array';
 import { MAX_PUSH_SIZE, pushRecords, type PushResult, type WireRecord } from '../../api/sync';
-import type { SqlExecutor } from '../../db/database';
+import type { Database, SqlExecutor } from '../../db/database';
 import { RECORD_TABLES } from '../../db/recordTables';
 import {
   listPendingSyncMeta,
@@ -8,11 +8,12 @@ import {
   markRecordsRejected,
   type RejectedRecord,
 } from '../../db/syncMeta';
-import type { SyncMeta, VersionedRecord } from '../../domain/recordVersions';
+import type { RecordKey, SyncMeta, VersionedRecord } from '../../domain/recordVersions';
 import type { AccountContext } from '../account/accountContext';
 import { applyRemoteRecords } from './applyRemoteRecords';
 import { canUpload } from './canUpload';
 import { decodeRecord, encodeRecord, encodeTombstone } from './wireRecords';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 
 interface PendingChange {
   syncMeta: SyncMeta;
@@ -20,25 +21,54 @@ interface PendingChange {
 }
 
 /** Pushes batches until no record is pending, including those written in the meantime. */
-export async function pushChanges(
-  { api, database, events }: AccountContext,
-  signal?: AbortSignal,
-): Promise<void> {
-  while (await canUpload(database)) {
-    const batch = await database.runTransaction(readNextBatch);
-    if (batch.length === 0) return;
-
-    const wireRecords = batch.map(({ wireRecord }) => wireRecord);
-    const results = await pushRecords(api, wireRecords, signal);
-    const replacedCount = await database.runTransaction((transaction) =>
-      applyPushResults(transaction, batch, results),
-    );
-    if (replacedCount > 0) events.emit('recordsPulled');
+export async function pushChanges(context: AccountContext, signal?: AbortSignal): Promise<void> {
+  const { database } = context;
+  let batch = await readBatch(database);
+  while (batch.length > 0) {
+    const [, followingBatch] = await Promise.all([
+      pushBatch(context, batch, signal),
+      readFollowingBatch(database, batch),
+    ]);
+    batch = followingBatch.length > 0 ? followingBatch : await readBatch(database);
   }
 }
 
-async function readNextBatch(transaction: SqlExecutor): Promise<PendingChange[]> {
-  const pendingEntries = await listPendingSyncMeta(transaction, MAX_PUSH_SIZE);
+async function pushBatch(
+  { api, database, events }: AccountContext,
+  batch: readonly PendingChange[],
+  signal?: AbortSignal,
+): Promise<void> {
+  const wireRecords = batch.map(({ wireRecord }) => wireRecord);
+  const results = await pushRecords(api, wireRecords, signal);
+  const replacedCount = await database.runTransaction((transaction) =>
+    applyPushResults(transaction, batch, results),
+  );
+  if (replacedCount > 0) events.emit('recordsPulled');
+}
+
+/** Returns no changes while uploads are not allowed. */
+function readBatch(database: Database, afterKey?: RecordKey): Promise<PendingChange[]> {
+  return database.runTransaction(async (transaction) => {
+    if (!(await canUpload(transaction))) return [];
+    const pendingEntries = await listPendingSyncMeta(transaction, MAX_PUSH_SIZE, afterKey);
+    return encodeChanges(transaction, pendingEntries);
+  });
+}
+
+/** Reads ahead while `sentBatch` is in flight. */
+async function readFollowingBatch(
+  database: Database,
+  sentBatch: readonly PendingChange[],
+): Promise<PendingChange[]> {
+  if (sentBatch.length < MAX_PUSH_SIZE) return [];
+  await yieldToEventLoop();
+  return readBatch(database, sentBatch.at(-1)?.syncMeta);
+}
+
+async function encodeChanges(
+  transaction: SqlExecutor,
+  pendingEntries: readonly SyncMeta[],
+): Promise<PendingChange[]> {
   const batch: PendingChange[] = [];
   for (const [type, entries] of group(pendingEntries, (syncMeta) => syncMeta.type)) {
     const ids = entries.map(({ id }) => id);

@@ -5,7 +5,7 @@ export const sync = {
   status: {
     upToDate: {
       title: 'Everything is backed up',
-      message: 'Sign in on any device and your whole log is there.',
+      message: 'Your log is on every device you sign in to.',
     },
     syncing: { title: 'Syncing…', message: 'Carry on. Nothing has to wait for it.' },
     pending: {
@@ -27,7 +27,7 @@ export const sync = {
     },
     rejected: {
       title: 'Not everything is backed up',
-      message: 'A few items were refused. They are safe on this phone.',
+      message: 'The rest is safe on this phone.',
     },
     uploadsPaused: {
       title: 'Backup is paused',
@@ -54,7 +54,7 @@ export const sync = {
       'These couldn’t be backed up, so they are only on this phone. Edit one, or tap Sync now, to try it again.',
     photos_one: '{{count, number}} photo',
     photos_other: '{{count, number}} photos',
-    photoReason: 'The file is damaged or too large.',
+    photoReason: 'The file is damaged or too large. Remove it from its catch and add it again.',
     changed: 'Changed on {{date}} at {{time}}',
   },
   recordTypes: {
