@@ -5,6 +5,7 @@ import { ScreenHeader } from '../../src/components/common/ScreenHeader';
 import { AccountCard } from '../../src/components/settings/AccountCard';
 import { AccountSection } from '../../src/components/settings/AccountSection';
 import { AppVersion } from '../../src/components/settings/AppVersion';
+import { ExportSection } from '../../src/components/settings/ExportSection';
 import { LegalSection } from '../../src/components/settings/LegalSection';
 import { PreferencesSection } from '../../src/components/settings/PreferencesSection';
 import { SubscriptionSection } from '../../src/components/settings/SubscriptionSection';
@@ -18,6 +19,7 @@ export default function SettingsScreen(): ReactElement {
       <SyncSection />
       <PreferencesSection />
       <SubscriptionSection />
+      <ExportSection />
       <LegalSection />
       <AccountSection />
       <AppVersion />
