@@ -34,6 +34,10 @@ function RootStack(): ReactElement {
           <Stack.Screen name="catch/[id]" />
           <Stack.Screen name="catch/edit" options={MODAL_OPTIONS} />
           <Stack.Screen name="forecast" />
+          <Stack.Screen name="spot/[id]" />
+          <Stack.Screen name="spot/new" options={MODAL_OPTIONS} />
+          <Stack.Screen name="spot/edit" options={MODAL_OPTIONS} />
+          <Stack.Screen name="spot/pick" />
           <Stack.Screen name="settings/index" />
           <Stack.Screen name="settings/sign-in" />
           <Stack.Screen name="paywall" options={MODAL_OPTIONS} />

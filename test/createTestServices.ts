@@ -5,6 +5,7 @@ import type { Services } from '../src/services/services';
 import { buildEntitlement } from './builders';
 import { createFakeDeviceStatus } from './fakes/fakeDeviceStatus';
 import { createFakeDialogs } from './fakes/fakeDialogs';
+import { createFakeMaps } from './fakes/fakeMaps';
 import { createFakeNotifier } from './fakes/fakeNotifier';
 import { createFakePermission } from './fakes/fakePermission';
 import { createFakePhotoPicker, createMemoryPhotoStore } from './fakes/fakePhotos';
@@ -43,6 +44,7 @@ export function createTestServices(apiUrl?: string) {
       ...createFakePermission('granted'),
       getPosition: async () => ({ lat: 51.69, lon: -1.69 }),
     },
+    maps: createFakeMaps(),
     notifier: createFakeNotifier(),
     photoPicker: createFakePhotoPicker(),
     billing: createFakeBilling(secureStore, buildEntitlement()),

@@ -10,6 +10,7 @@ import { usePaywallAfterSignIn } from '../../src/hooks/usePaywallNavigation';
 const TABS = [
   { routeName: 'index', titleKey: 'tabs.home', icon: 'home' },
   { routeName: 'history', titleKey: 'tabs.history', icon: 'time' },
+  { routeName: 'map', titleKey: 'tabs.map', icon: 'map' },
 ] as const;
 
 export default function TabsLayout(): ReactElement {

@@ -12,6 +12,7 @@ import { showBillingMenu } from './billingMenu';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserConnectivity } from './connectivity';
 import { browserDialogs, showSiteSettingsHint } from './dialogs';
+import { browserMaps } from './maps';
 import { createBrowserNotifier } from './notifier';
 import { getBrowserPhotoStore } from './photoStore';
 import { browserSecureStore } from './secureStore';
@@ -27,6 +28,7 @@ const services: Omit<Services, 'billing'> = {
   secureStore: browserSecureStore,
   deviceStatus: { ...browserConnectivity, subscribeToForeground },
   dialogs: browserDialogs,
+  maps: browserMaps,
   notifier: createBrowserNotifier(),
   exactAlarms: UNRESTRICTED_EXACT_ALARMS,
   rodWidgets: { publishTimeline: () => Promise.resolve() },

@@ -7,6 +7,7 @@ import { createDeviceStatus } from './deviceStatus';
 import { dialogs } from './dialogs';
 import { createPhoneExactAlarms } from './exactAlarms';
 import { IosDateTimePicker } from './IosDateTimePicker';
+import { createPhoneMaps } from './maps/phoneMaps';
 import { createNotifier } from './notifier';
 import { getPhotoStore } from './photoStore';
 import { portableServices } from './portableServices';
@@ -26,6 +27,7 @@ export function createPhoneServices(apiUrl: string): Services {
     secureStore,
     deviceStatus: createDeviceStatus(),
     dialogs,
+    maps: createPhoneMaps(),
     notifier: createNotifier(),
     billing: createPhoneBilling(),
     exactAlarms: createPhoneExactAlarms(),

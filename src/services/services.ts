@@ -4,6 +4,7 @@ import type { DateTimePickerProps } from './dateTimePicker';
 import type { DatabaseFiles, DeviceStatus, HapticType, Locator, SecureStore } from './device';
 import type { Dialogs } from './dialogs';
 import type { ExactAlarms } from './exactAlarms';
+import type { MapService } from './maps';
 import type { Notifier } from './notifier';
 import type { PhotoPicker, PhotoStore } from './photos';
 import type { RodWidgets } from './rodWidgets';
@@ -28,6 +29,7 @@ export interface Services {
   deviceStatus: DeviceStatus;
   dialogs: Dialogs;
   locator: Locator;
+  maps: MapService;
   notifier: Notifier;
   photoPicker: PhotoPicker;
   billing: Billing;

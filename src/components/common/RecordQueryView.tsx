@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +9,7 @@ import { ScreenHeader } from './ScreenHeader';
 
 interface RecordQueryViewProps<Data> {
   /** Its data is null if the record has been deleted. */
-  query: UseQueryResult<Data | null>;
+  query: { data: Data | null | undefined; isError: boolean; refetch: () => unknown };
   missingTitle: string;
   /** Renders the whole screen once the record has loaded. */
   children: (data: Data) => ReactElement;
