@@ -11,6 +11,7 @@ const TABS = [
   { routeName: 'index', titleKey: 'tabs.home', icon: 'home' },
   { routeName: 'history', titleKey: 'tabs.history', icon: 'time' },
   { routeName: 'map', titleKey: 'tabs.map', icon: 'map' },
+  { routeName: 'analytics', titleKey: 'tabs.analytics', icon: 'stats-chart' },
 ] as const;
 
 export default function TabsLayout(): ReactElement {

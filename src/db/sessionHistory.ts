@@ -3,29 +3,24 @@ import { getLocalBounds, type LocalBounds } from '../domain/dateRange';
 import type { HistoryFilter } from '../domain/historyFilter';
 import { getSessionMonth, type HistoryPage, type MonthTotals } from '../domain/historyRows';
 import type { Session } from '../domain/records';
-import { HOUR_MS, MINUTE_MS } from '../domain/time';
 import type { SqlExecutor } from './database';
 import { listSessionSummaries } from './sessionSummaries';
+import {
+  LOCAL_START_SQL,
+  MAX_DURATION_SQL,
+  MAX_UTC_OFFSET_MS,
+  SESSION_OVERLAP_SQL,
+} from './sessionTimeSql';
 
 export const HISTORY_PAGE_SIZE = 30;
 
 /** The sort key of the last session of the previous page. */
 export type HistoryCursor = Pick<Session, 'startedAt' | 'id'>;
 
-const MAX_UTC_OFFSET_MS = 18 * HOUR_MS;
 const UNBOUNDED: LocalBounds = {
   localStart: Number.MIN_SAFE_INTEGER,
   localEnd: Number.MAX_SAFE_INTEGER,
 };
-
-const LOCAL_START_SQL = `sessions.started_at + sessions.utc_offset_minutes * ${MINUTE_MS}`;
-const LOCAL_END_SQL = `COALESCE(sessions.ended_at, :now) + sessions.utc_offset_minutes * ${MINUTE_MS}`;
-
-/** The duration of the longest session, ended or running. Each subquery is one index lookup. */
-const MAX_DURATION_SQL = `MAX(
-  COALESCE((SELECT MAX(ended_at - started_at) FROM sessions), 0),
-  COALESCE((SELECT :now - MIN(started_at) FROM sessions WHERE state = 'running'), 0)
-)`;
 
 /** Returns the matching sessions after `cursor`, newest first, and the totals of their months. */
 export async function getHistoryPage(
@@ -96,8 +91,9 @@ async function getMonthTotals(
 
 /** `:spotId IS NULL OR …` would stop SQLite from using the index on `spot_id`. */
 function getFilterSql({ spotId }: HistoryFilter): string {
-  const overlapSql = `${LOCAL_START_SQL} < :localEnd AND ${LOCAL_END_SQL} >= :localStart`;
-  return spotId === null ? overlapSql : `sessions.spot_id = :spotId AND ${overlapSql}`;
+  return spotId === null
+    ? SESSION_OVERLAP_SQL
+    : `sessions.spot_id = :spotId AND ${SESSION_OVERLAP_SQL}`;
 }
 
 function getFilterParameters(
