@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Session } from '../../domain/records';
 import { useIsSessionEditable } from '../../hooks/useSessionDetail';
+import { SubscriptionNotice } from '../billing/SubscriptionNotice';
 import { Notice } from '../common/Notice';
 
 /** Says why some actions are absent: the session is still running, or it is read-only. */
@@ -22,12 +23,5 @@ export function SessionStateNotice({ session }: { session: Session }): ReactElem
       />
     );
   }
-  if (isEditable) return null;
-  return (
-    <Notice
-      icon="lock-closed-outline"
-      message={t('sessionDetail.readOnlyMessage')}
-      action={{ label: t('sessionDetail.seePlans'), onPress: () => router.navigate('/paywall') }}
-    />
-  );
+  return isEditable ? null : <SubscriptionNotice />;
 }

@@ -8,8 +8,6 @@ export const sessionDetail = {
   missingTitle: 'This session is gone',
   runningMessage: 'This session is still running.',
   openLive: 'Open rods',
-  readOnlyMessage: 'Your log is read-only. Subscribe to make changes.',
-  seePlans: 'See plans',
   rating: {
     title: 'How did the spot fish?',
     add: 'Rate this session',

@@ -1,0 +1,12 @@
+import { expect, type FileChooser, type Page } from '@playwright/test';
+
+/** Adds `files` to the open catch form through its Library button. */
+export async function pickPhotos(
+  page: Page,
+  files: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
+  const fileChooserPromise = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Library' }).click();
+  await (await fileChooserPromise).setFiles(files);
+  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeEnabled();
+}
