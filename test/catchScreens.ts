@@ -10,7 +10,7 @@ import type { TestServices } from './createTestServices';
 import { startTestSession } from './logFixtures';
 
 /** 07:00 UTC. */
-export const FORM_OPENED_AT = NOW + HOUR_MS;
+const FORM_OPENED_AT = NOW + HOUR_MS;
 
 /** A device whose one-rod session has been running for an hour. */
 export async function createCatchEntryApp() {

@@ -37,6 +37,7 @@ test('Catch Entry', async ({ samplePage: page }) => {
 
   await page.goto('/');
   await expect(page.getByText('Unsaved catch')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open session' })).toBeVisible();
   await saveScreenshot(page, 'catch-unsaved-notice');
 
   await page.getByRole('button', { name: 'Continue the unsaved catch' }).click();
@@ -46,7 +47,8 @@ test('Catch Entry', async ({ samplePage: page }) => {
 
 test('Catch Entry in pounds', async ({ samplePage: page }) => {
   await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('radio', { name: /lb/ }).click();
+  await page.getByRole('button', { name: /^Weight/ }).click();
+  await page.getByRole('radio', { name: 'Pounds and ounces' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await openCatchEntry(page);
   await page.getByLabel('Pounds').fill('27');

@@ -7,7 +7,7 @@ export interface CatchFormTarget {
   id: string;
 }
 
-/** `biteId` is set while "At the bite" is selected. */
+/** A new catch lands the bite `biteId` and moves it to `at`. With null, it creates a bite. */
 export type EventTime = Pick<Catch, 'at' | 'biteId'>;
 
 export type CatchFormValues = {
@@ -33,4 +33,9 @@ export interface CatchDraft {
   values: CatchFormValues;
   /** If true after a relaunch, the system may still hold the picker's result. */
   isPickerOpen: boolean;
+}
+
+/** Returns false for a bite or a catch, which already has a time. */
+export function isNewEventTarget({ type }: CatchFormTarget): boolean {
+  return type === 'rod' || type === 'session';
 }

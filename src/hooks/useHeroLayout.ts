@@ -10,10 +10,11 @@ import { sizes, spacing } from '../constants/theme';
 /** How far the title block reaches into the faded edge of the picture. */
 export const HERO_TEXT_OVERLAP = spacing.xxl;
 
-const CONTOURS_HEIGHT = 148;
+const CONTOURS_HEIGHT = 176;
 const MAX_WINDOW_FRACTION = 0.45;
 
-interface HeroLayout {
+export interface HeroLayout {
+  hasPhoto: boolean;
   heroHeight: number;
   /** Whether text has scrolled under the header. */
   isCollapsed: boolean;
@@ -31,6 +32,7 @@ export function useHeroLayout(hasPhoto: boolean, photoAspectRatio: number): Hero
   const collapseOffset = pictureHeight - HERO_TEXT_OVERLAP - sizes.row;
 
   return {
+    hasPhoto,
     heroHeight: insets.top + pictureHeight,
     isCollapsed,
     handleScroll: ({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > collapseOffset),

@@ -133,6 +133,16 @@ describe('time', () => {
     expect(await listBites()).toMatchObject([{ outcome: null }, { outcome: 'landed' }]);
   });
 
+  it('moves the recent bite when its time is changed in the picker', async () => {
+    const { services, bite, listBites } = await openAfterBite();
+
+    await pressButton('Change the time');
+    await confirmPicker(services, '2026-10-10T06:40');
+    await saveWeight('8');
+
+    expect(await listBites()).toMatchObject([{ id: bite.id, at: NOW + 40 * MINUTE_MS }]);
+  });
+
   it('sets the time back with a chip', async () => {
     await openCatchEntry();
 

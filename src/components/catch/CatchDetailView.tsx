@@ -33,7 +33,7 @@ export function CatchDetailView({ detail }: { detail: CatchDetail }): ReactEleme
       <HeroHeader
         title={formatSpecies(catchRecord.species)}
         subtitle={formatWeight(catchRecord.weightKg)}
-        isCollapsed={hero.isCollapsed}
+        layout={hero}
         actions={<CatchActions detail={detail} />}
       />
       <ScrollView indicatorStyle="white" scrollEventThrottle={16} onScroll={hero.handleScroll}>
@@ -46,8 +46,8 @@ export function CatchDetailView({ detail }: { detail: CatchDetail }): ReactEleme
         </PhotoHero>
         <View style={styles.body}>
           {catchRecord.note !== null && <AppText selectable>{catchRecord.note}</AppText>}
-          {photos.length > 1 && <PhotoStrip photos={photos} onPhotoPress={setViewedPhotoId} />}
           <CatchSetupCard detail={detail} />
+          {photos.length > 1 && <PhotoStrip photos={photos} onPhotoPress={setViewedPhotoId} />}
           <SectionHeader label={t('catches.session')} />
           <SessionCard summary={sessionSummary} />
         </View>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { isNewEventTarget } from '../../domain/catchForm';
 import type { CatchFormControl } from '../../hooks/useCatchForm';
 import type { CatchFormSource } from '../../lib/catches/catchFormSource';
-import { findRodBite, getBaseTime } from '../../lib/catches/catchFormValues';
+import { findRodBite } from '../../lib/catches/catchFormValues';
 import { EventTimeField } from './EventTimeField';
 
 interface CatchTimeFieldProps {
@@ -17,8 +18,8 @@ export function CatchTimeField({ control, source, rodId }: CatchTimeFieldProps):
   return (
     <EventTimeField
       session={source.session}
-      baseAt={getBaseTime(source)}
-      isNewEvent={source.catchRecord === null}
+      baseTime={source.baseTime}
+      isNewEvent={isNewEventTarget(source.target)}
       bite={findRodBite(source, rodId)}
       time={value}
       onChange={onChange}

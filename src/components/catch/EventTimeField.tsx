@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EventTime } from '../../domain/catchForm';
+import { hasEditedFields } from '../../domain/editedFields';
 import { isInRange } from '../../domain/limits';
 import type { Bite, Session } from '../../domain/records';
 import { getEventTimeRange, SET_BACK_MINUTES } from '../../domain/sessionTimes';
@@ -15,7 +16,7 @@ import { SessionTimePicker } from '../sessionDetail/SessionTimePicker';
 interface EventTimeFieldProps {
   session: Session;
   /** The time that the set-back chips count from. */
-  baseAt: number;
+  baseTime: EventTime;
   isNewEvent: boolean;
   /** Adds the "At the bite" chip. */
   bite?: Bite;
@@ -26,7 +27,7 @@ interface EventTimeFieldProps {
 /** The time of a bite or a catch: chips for the usual choices, and a picker for any other. */
 export function EventTimeField({
   session,
-  baseAt,
+  baseTime,
   isNewEvent,
   bite,
   time,
@@ -39,28 +40,27 @@ export function EventTimeField({
   const [error, setError] = useState<string>();
   const range = getEventTimeRange(session, getCurrentTime());
 
-  // A chip's value is the bite's id or an instant.
   const isBaseNow = isNewEvent && session.state === 'running';
-  const biteOptions = bite
-    ? [{ value: bite.id, label: t('catches.time.atBite', { time: formatLocalTime(bite.at) }) }]
-    : [];
-  const instantOptions = [
-    { value: baseAt, label: isBaseNow ? t('catches.time.now') : formatLocalTime(baseAt) },
-    ...SET_BACK_MINUTES.map((minutes) => ({
-      value: baseAt - minutes * MINUTE_MS,
-      label: t('catches.time.earlier', { minutes }),
-    })).filter(({ value }) => isInRange(value, range)),
-  ];
+  const baseLabel = isBaseNow ? t('catches.time.now') : formatLocalTime(baseTime.at);
+  const setBackOptions = SET_BACK_MINUTES.map((minutes) => ({
+    label: t('catches.time.earlier', { minutes }),
+    time: { ...baseTime, at: baseTime.at - minutes * MINUTE_MS },
+  })).filter((option) => isInRange(option.time.at, range));
+  const options = [{ label: baseLabel, time: baseTime }, ...setBackOptions];
+  if (bite) {
+    const label = t('catches.time.atBite', { time: formatLocalTime(bite.at) });
+    options.unshift({ label, time: { at: bite.at, biteId: bite.id } });
+  }
+  const selectedIndex = options.findIndex((option) => !hasEditedFields(option.time, time));
 
-  function selectOption(value: string | number): void {
+  function changeTime(changes: Partial<EventTime> | undefined): void {
     setError(undefined);
-    if (typeof value === 'number') onChange({ at: value, biteId: null });
-    else if (bite) onChange({ at: bite.at, biteId: bite.id });
+    onChange({ ...time, ...changes });
   }
 
   function selectPickedTime(at: number): void {
     if (isInRange(at, range)) {
-      selectOption(at);
+      changeTime({ at });
       return;
     }
     const start = formatLocalDayTime(session.startedAt);
@@ -78,12 +78,12 @@ export function EventTimeField({
           onPress: () => setIsPickerOpen(true),
         }}
       />
-      <ChipGroup<string | number>
+      <ChipGroup
         label={t('catches.time.heading')}
         layout="scroll"
-        options={[...biteOptions, ...instantOptions]}
-        value={time.biteId ?? time.at}
-        onChange={selectOption}
+        options={options.map(({ label }, optionIndex) => ({ label, value: optionIndex }))}
+        value={selectedIndex}
+        onChange={(optionIndex) => changeTime(options[optionIndex]?.time)}
       />
       <FieldError message={error} />
       {isPickerOpen && (

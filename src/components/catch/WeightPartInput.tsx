@@ -5,8 +5,9 @@ import { colors, spacing, typography } from '../../constants/theme';
 import type { WeightPart } from '../../domain/weightInput';
 import { AppText } from '../common/AppText';
 
-const CHARACTER_WIDTH = 36;
-const MIN_CHARACTER_COUNT = 2;
+// Advance widths in the display type, with tabular numerals.
+const DIGIT_WIDTH = 36;
+const SEPARATOR_WIDTH = 18;
 
 interface WeightPartInputProps extends TextInputProps {
   part: WeightPart;
@@ -21,7 +22,8 @@ export function WeightPartInput({
   ...inputProps
 }: WeightPartInputProps): ReactElement {
   const { t } = useTranslation();
-  const width = Math.max(value.length, MIN_CHARACTER_COUNT) * CHARACTER_WIDTH;
+  const digitCount = Math.max(1, value.replace(/[.,]/, '').length);
+  const width = digitCount * DIGIT_WIDTH + SEPARATOR_WIDTH;
 
   return (
     <View style={styles.part}>
@@ -55,6 +57,7 @@ const styles = StyleSheet.create({
     padding: 0,
     fontFamily: typography.display.fontFamily,
     fontSize: typography.display.fontSize,
+    fontVariant: ['tabular-nums'],
     textAlign: 'right',
     color: colors.textPrimary,
     outlineStyle: 'solid',

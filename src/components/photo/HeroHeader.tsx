@@ -3,16 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes } from '../../constants/theme';
+import type { HeroLayout } from '../../hooks/useHeroLayout';
 import { EdgeFade } from '../common/EdgeFade';
 import { ScreenHeader } from '../common/ScreenHeader';
 
 const FADE_TIMING = { duration: 150 };
 
+// The shade keeps the buttons and the status bar legible over a bright photo.
+const SHADE_HEIGHT = 2 * sizes.row;
+const SHADE_OPACITY = 0.85;
+
 interface HeroHeaderProps {
-  /** `title` and `subtitle` appear once the header `isCollapsed`. */
+  /** `title` and `subtitle` appear once `layout` is collapsed. */
   title: string;
   subtitle: string;
-  isCollapsed: boolean;
+  layout: HeroLayout;
   actions: ReactNode;
 }
 
@@ -20,7 +25,7 @@ interface HeroHeaderProps {
 export function HeroHeader({
   title,
   subtitle,
-  isCollapsed,
+  layout: { hasPhoto, isCollapsed },
   actions,
 }: HeroHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -30,7 +35,9 @@ export function HeroHeader({
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
-      <EdgeFade edge="top" height={insets.top + 2 * sizes.row} opacity={isCollapsed ? 0 : 0.85} />
+      {hasPhoto && !isCollapsed && (
+        <EdgeFade edge="top" height={insets.top + SHADE_HEIGHT} opacity={SHADE_OPACITY} />
+      )}
       <Animated.View style={[StyleSheet.absoluteFill, styles.bar, barStyle]} />
       <ScreenHeader
         title={isCollapsed ? title : undefined}

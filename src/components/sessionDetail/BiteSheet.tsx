@@ -79,7 +79,7 @@ export function BiteSheet({ detail, bite, initialRodId, onClose }: BiteSheetProp
       <RodField rods={rods} rodId={input.rodId} onChange={(rodId) => changeInput({ rodId })} />
       <EventTimeField
         session={session}
-        baseAt={form.initialInput.at}
+        baseTime={{ at: form.initialInput.at, biteId: null }}
         isNewEvent={bite === null}
         time={{ at: input.at, biteId: null }}
         onChange={({ at }) => changeInput({ at })}

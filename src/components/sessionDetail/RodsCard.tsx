@@ -53,6 +53,6 @@ export function RodsCard({ detail }: { detail: SessionDetail }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingVertical: spacing.md },
+  card: { gap: spacing.xs + spacing.xxs, paddingVertical: spacing.md },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
 });

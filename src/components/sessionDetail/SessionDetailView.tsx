@@ -1,15 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { Bite } from '../../domain/records';
 import type { SessionDetail } from '../../domain/sessionDetail';
-import { buildTimeline } from '../../domain/sessionTimeline';
+import { buildTimeline, pairPhotosWithCatches } from '../../domain/sessionTimeline';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useHeroLayout } from '../../hooks/useHeroLayout';
 import { useIsSessionEditable } from '../../hooks/useSessionDetail';
 import { ScreenContainer } from '../common/ScreenContainer';
 import { HeroHeader } from '../photo/HeroHeader';
+import { PhotoStrip } from '../photo/PhotoStrip';
+import { PhotoViewer } from '../photo/PhotoViewer';
 import { BiteSheet } from './BiteSheet';
 import { SessionActions } from './SessionActions';
 import { SessionMarkers } from './SessionMarkers';
@@ -23,16 +25,18 @@ export function SessionDetailView({ detail }: { detail: SessionDetail }): ReactE
   const { formatDate, formatSpotLabel } = useFormatter();
   const { session, summary } = detail;
   const timeline = useMemo(() => buildTimeline(detail), [detail]);
+  const photos = pairPhotosWithCatches(detail.photos, detail.catches);
   const hero = useHeroLayout(summary.coverPhotoId !== null, PHOTO_ASPECT_RATIO);
   const isEditable = useIsSessionEditable(session);
   const [editedBite, setEditedBite] = useState<Bite | null>(null);
+  const [viewedPhotoId, setViewedPhotoId] = useState<string | null>(null);
 
   return (
     <ScreenContainer edges={['bottom']} isScrollable={false} isPadded={false}>
       <HeroHeader
         title={session.title ?? formatSpotLabel(summary)}
         subtitle={formatDate(session.startedAt, 'dayWithYear', session.utcOffsetMinutes)}
-        isCollapsed={hero.isCollapsed}
+        layout={hero}
         actions={<SessionActions detail={detail} />}
       />
       <FlashList
@@ -42,11 +46,21 @@ export function SessionDetailView({ detail }: { detail: SessionDetail }): ReactE
         renderItem={({ item }) => (
           <TimelineItemView item={item} onBitePress={isEditable ? setEditedBite : undefined} />
         )}
-        ListHeaderComponent={<SessionOverview detail={detail} heroHeight={hero.heroHeight} />}
-        ListFooterComponent={<SessionMarkers markers={detail.markers} />}
+        ListHeaderComponent={
+          <SessionOverview
+            detail={detail}
+            heroHeight={hero.heroHeight}
+            onPhotoPress={setViewedPhotoId}
+          />
+        }
+        ListFooterComponent={
+          <View style={styles.footer}>
+            {photos.length > 1 && <PhotoStrip photos={photos} onPhotoPress={setViewedPhotoId} />}
+            <SessionMarkers markers={detail.markers} />
+          </View>
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         indicatorStyle="white"
-        contentContainerStyle={styles.content}
         onScroll={hero.handleScroll}
       />
       {editedBite && (
@@ -57,10 +71,17 @@ export function SessionDetailView({ detail }: { detail: SessionDetail }): ReactE
           onClose={() => setEditedBite(null)}
         />
       )}
+      {viewedPhotoId !== null && (
+        <PhotoViewer
+          photos={photos}
+          initialPhotoId={viewedPhotoId}
+          onClose={() => setViewedPhotoId(null)}
+        />
+      )}
     </ScreenContainer>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
+  footer: { gap: spacing.md, padding: spacing.lg },
 });

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
 import type { Marker } from '../../domain/records';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinParts } from '../../i18n/formats/joinParts';
@@ -21,7 +19,7 @@ export function SessionMarkers({ markers }: { markers: readonly Marker[] }): Rea
     );
 
   return (
-    <View style={styles.section}>
+    <>
       <SectionHeader label={t('setup.markers.heading')} />
       <ListCard>
         {markers.map((marker) => (
@@ -33,10 +31,6 @@ export function SessionMarkers({ markers }: { markers: readonly Marker[] }): Rea
           />
         ))}
       </ListCard>
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
-});

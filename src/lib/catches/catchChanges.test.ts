@@ -54,13 +54,13 @@ describe('createCatch', () => {
     expect(await listBites()).toEqual([{ ...bite, outcome: 'landed' }]);
   });
 
-  it('takes the time and the cast of the chosen bite', async () => {
-    const { context, rodId } = await setUpSession();
+  it('moves the chosen bite to the time of the catch', async () => {
+    const { context, rodId, secondCast, listBites } = await setUpSession();
     const bite = await insertBite(context, { rodId });
 
-    const catchRecord = await insertCatch(context, { rodId, biteId: bite.id, at: SESSION_END });
+    await insertCatch(context, { rodId, biteId: bite.id, at: RECAST_TIME });
 
-    expect(catchRecord).toMatchObject({ at: bite.at, castId: bite.castId });
+    expect(await listBites()).toMatchObject([{ at: RECAST_TIME, castId: secondCast.id }]);
   });
 
   it('creates a landed bite when none is chosen', async () => {

@@ -33,7 +33,7 @@ export function createCatch(
 
     const rod = await getRecord(writer.transaction, 'rod', input.rodId);
     const session = await getEditableSession(writer, rod.sessionId);
-    const bite = await findOrCreateBite(writer, session, input);
+    const bite = await resolveBite(writer, session, input);
     const { species, weightKg, lengthCm, note, photoIds } = input;
     const catchRecord = await landBite(
       writer,
@@ -81,17 +81,17 @@ export function deleteCatch(context: AccountContext, catchId: string): Promise<v
   });
 }
 
-/** The chosen bite can be deleted, or get a catch from the watch, while the form is open. */
-async function findOrCreateBite(
-  writer: LogWriter,
-  session: Session,
-  input: CatchInput,
-): Promise<Bite> {
+/**
+ * Returns the chosen bite at the time of `input`, or else a new one. The chosen bite can be
+ * deleted, or get a catch from the watch, while the form is open.
+ */
+async function resolveBite(writer: LogWriter, session: Session, input: CatchInput): Promise<Bite> {
   const bite = await findBite(writer, input.biteId);
-  if (bite !== null && !(await hasCatch(writer.transaction, bite))) return bite;
+  const isAttachable = bite !== null && !(await hasCatch(writer.transaction, bite));
+  if (isAttachable && bite.at === input.at) return bite;
 
   const position = await resolveEventPosition(writer, session, input);
-  return { ...position, id: writer.createId(), outcome: null };
+  return { ...position, id: isAttachable ? bite.id : writer.createId(), outcome: null };
 }
 
 async function updateBiteOfCatch(

@@ -4,15 +4,21 @@ import { listRecentSpecies } from '../../db/recentSpecies';
 import { findRecord } from '../../db/records';
 import { listCatchPhotos } from '../../db/tables/photos';
 import { listSessionRods } from '../../db/tables/rods';
-import type { CatchDraft, CatchFormTarget } from '../../domain/catchForm';
+import {
+  isNewEventTarget,
+  type CatchDraft,
+  type CatchFormTarget,
+  type EventTime,
+} from '../../domain/catchForm';
 import type { Bite, Catch, Photo, Rod, Session } from '../../domain/records';
 import type { AccountContext } from '../account/accountContext';
 import { findAttachableBite } from './rodEvents';
 
-/** The log as Catch Entry needs it, at the instant `openedAt`. */
+/** The log as Catch Entry needs it when it opens. */
 export interface CatchFormSource {
   target: CatchFormTarget;
-  openedAt: number;
+  /** The time of the target's bite or catch, or else the session's end, or else now. */
+  baseTime: EventTime;
   session: Session;
   rods: Rod[];
   initialRodId: string;
@@ -47,20 +53,23 @@ export async function findCatchFormSource(
   const initialRodId = records.rodId ?? rods[0]?.id;
   if (session === null || initialRodId === undefined) return null;
 
-  const openedAt = services.getCurrentTime();
-  const catchId = records.catchRecord?.id ?? services.createId();
-  const isNewLiveCatch = target.type !== 'catch' && session.state === 'running';
-  const recentBites = isNewLiveCatch ? await listAttachableBites(database, rods, openedAt) : [];
+  const { bite, catchRecord = null } = records;
+  const now = services.getCurrentTime();
+  const catchId = catchRecord?.id ?? services.createId();
+  const isNewLiveCatch = isNewEventTarget(target) && session.state === 'running';
   return {
     target,
-    openedAt,
+    baseTime: {
+      at: catchRecord?.at ?? bite?.at ?? session.endedAt ?? now,
+      biteId: bite?.id ?? null,
+    },
     session,
     rods,
     initialRodId,
-    catchRecord: records.catchRecord ?? null,
+    catchRecord,
     catchId,
     photos: await listCatchPhotos(database, catchId),
-    attachableBites: records.bite ? [records.bite] : recentBites,
+    attachableBites: isNewLiveCatch ? await listAttachableBites(database, rods, now) : [],
     recentSpecies: await listRecentSpecies(database),
     draft: await readCatchDraft(database, target.id),
   };

@@ -36,12 +36,7 @@ export function getInitialValues(
 /** Returns the time of the rod's attachable bite, if it has one, and otherwise the base time. */
 export function getDefaultTime(source: CatchFormSource, rodId: string): EventTime {
   const bite = findRodBite(source, rodId);
-  return bite ? { at: bite.at, biteId: bite.id } : { at: getBaseTime(source), biteId: null };
-}
-
-/** Returns the time that the set-back steps count from. */
-export function getBaseTime({ catchRecord, session, openedAt }: CatchFormSource): number {
-  return catchRecord?.at ?? session.endedAt ?? openedAt;
+  return bite ? { at: bite.at, biteId: bite.id } : source.baseTime;
 }
 
 export function findRodBite({ attachableBites }: CatchFormSource, rodId: string): Bite | undefined {

@@ -1,8 +1,9 @@
 import type { Locator } from '@playwright/test';
 import sharp from 'sharp';
+import { buildLargeSession } from './support/buildLargeSession';
 import { pickPhotos } from './support/catchSteps';
-import { findSampleSession } from './support/findSampleSession';
 import { expect, test } from './support/fixtures';
+import { pushTestRecords } from './support/pushTestRecords';
 
 function createGeotaggedJpeg(): Promise<Buffer> {
   return sharp({ create: { width: 4000, height: 3000, channels: 3, background: 'olive' } })
@@ -19,12 +20,25 @@ async function readImageFile(image: Locator): Promise<Buffer> {
   return Buffer.from(bytes);
 }
 
-test('an imported photo is resized and loses its GPS tag', async ({ samplePage: page }) => {
-  const { session } = findSampleSession(({ catches }) => catches.length === 0);
+test.beforeEach(async ({ apiUrl, credentials, signedInPage }) => {
+  const records = buildLargeSession();
+  await pushTestRecords(apiUrl, credentials, records);
+  await signedInPage.goto(`/session/${records.session[0].id}`);
+});
+
+test('a timeline of 60 fish renders only the rows near the viewport', async ({ page }) => {
+  const catchRows = page.getByRole('button', { name: /Bream ·/ });
+
+  await page.getByRole('heading', { name: 'Timeline' }).evaluate((node) => node.scrollIntoView());
+
+  await expect(catchRows.first()).toBeVisible();
+  expect(await catchRows.count()).toBeLessThan(30);
+});
+
+test('an imported photo is resized and loses its GPS tag', async ({ page }) => {
   const buffer = await createGeotaggedJpeg();
   expect((await sharp(buffer).metadata()).exif).toBeDefined();
 
-  await page.goto(`/session/${session.id}`);
   await page.getByRole('button', { name: 'Add catch' }).click();
   await page.getByLabel('Weight in kg').fill('12.4');
   await pickPhotos(page, { name: 'carp.jpg', mimeType: 'image/jpeg', buffer });
