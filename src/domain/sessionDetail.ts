@@ -1,4 +1,14 @@
-import type { Bite, Cast, Catch, Marker, Photo, Rod, Session, Spot } from './records';
+import type {
+  Bite,
+  Cast,
+  Catch,
+  Marker,
+  Photo,
+  Rod,
+  Session,
+  Spot,
+  WeatherSnapshot,
+} from './records';
 import type { SessionSummary } from './sessionSummary';
 
 /** `countedUntil` is the instant until which the cast counts towards rod-hours. */
@@ -16,5 +26,6 @@ export interface SessionDetail {
   bites: Bite[];
   catches: Catch[];
   photos: Photo[];
+  weatherSnapshots: WeatherSnapshot[];
   loadedAt: number;
 }

@@ -3,7 +3,15 @@ import { buildTimeline } from './sessionTimeline';
 import { MINUTE_MS } from './time';
 
 function listItemTypes(events: Partial<Parameters<typeof buildTimeline>[0]>) {
-  const noEvents = { rods: [], casts: [], bites: [], catches: [], photos: [] };
+  const noEvents = {
+    rods: [],
+    casts: [],
+    bites: [],
+    catches: [],
+    photos: [],
+    weatherSnapshots: [],
+    spot: null,
+  };
   return buildTimeline({ ...noEvents, ...events }).map(({ type }) => type);
 }
 

@@ -1,4 +1,5 @@
-import type { Bite, Cast, Catch, Photo, Rod, RodEvent } from './records';
+import { describeCatchWeather, type CatchWeather } from './catchWeather';
+import type { Bite, Cast, Catch, Photo, Rod, RodEvent, Spot, WeatherSnapshot } from './records';
 import { DAY_MS, MINUTE_MS } from './time';
 
 interface SessionEvents {
@@ -7,13 +8,20 @@ interface SessionEvents {
   bites: readonly Bite[];
   catches: readonly Catch[];
   photos: readonly Photo[];
+  weatherSnapshots: readonly WeatherSnapshot[];
+  spot: Spot | null;
 }
 
 /** `rod` is undefined until sync has delivered it. */
 type EventOrigin = { rod: Rod | undefined; cast: Cast | undefined };
 
 export type BiteItem = EventOrigin & { type: 'bite'; event: Bite };
-export type CatchItem = EventOrigin & { type: 'catch'; event: Catch; photo: Photo | undefined };
+export type CatchItem = EventOrigin & {
+  type: 'catch';
+  event: Catch;
+  photo: Photo | undefined;
+  weather: CatchWeather;
+};
 
 /** A day's heading holds the first event of that day. */
 export type TimelineItem = BiteItem | CatchItem | { type: 'day'; event: RodEvent };
@@ -30,6 +38,8 @@ export function buildTimeline({
   bites,
   catches,
   photos,
+  weatherSnapshots,
+  spot,
 }: SessionEvents): TimelineItem[] {
   const findOrigin = ({ rodId, castId }: RodEvent): EventOrigin => ({
     rod: rods.find(({ id }) => id === rodId),
@@ -41,7 +51,9 @@ export function buildTimeline({
     .map((event): BiteItem => ({ type: 'bite', event, ...findOrigin(event) }));
   const catchItems = catches.map((event): CatchItem => {
     const photo = photos.find(({ catchId }) => catchId === event.id);
-    return { type: 'catch', event, photo, ...findOrigin(event) };
+    const snapshot = weatherSnapshots.find(({ id }) => id === event.weatherSnapshotId);
+    const weather = describeCatchWeather(snapshot ?? null, spot);
+    return { type: 'catch', event, photo, weather, ...findOrigin(event) };
   });
 
   return insertDayHeadings(

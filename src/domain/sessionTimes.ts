@@ -4,6 +4,8 @@ import { getUtcOffsetMinutes, MINUTE_MS } from './time';
 
 export type SessionTimes = Pick<Session, 'startedAt' | 'endedAt'>;
 
+type SessionStart = Pick<Session, 'startedAt' | 'utcOffsetMinutes'>;
+
 type SessionTimeIssue = 'inFuture' | 'endBeforeStart' | 'startAfterFirstBite' | 'endBeforeLastBite';
 
 interface SessionTimeChange {
@@ -23,12 +25,12 @@ export function getEventTimeRange(session: SessionTimes, now: number): NumberRan
 }
 
 /** Returns how far the session's local time is ahead of the device's: 0 unless it has travelled. */
-export function getTimeZoneShiftMinutes(session: Session): number {
+export function getTimeZoneShiftMinutes(session: SessionStart): number {
   return session.utcOffsetMinutes - getUtcOffsetMinutes(session.startedAt);
 }
 
 /** Returns the UTC offset at the instant `at` where the session was fished. */
-export function getLocalUtcOffsetMinutes(session: Session, at: number): number {
+export function getLocalUtcOffsetMinutes(session: SessionStart, at: number): number {
   return getUtcOffsetMinutes(at) + getTimeZoneShiftMinutes(session);
 }
 

@@ -13,8 +13,7 @@ export const HERO_TEXT_OVERLAP = spacing.xxl;
 const CONTOURS_HEIGHT = 176;
 const MAX_WINDOW_FRACTION = 0.45;
 
-export interface HeroLayout {
-  hasPhoto: boolean;
+interface HeroLayout {
   heroHeight: number;
   /** Whether text has scrolled under the header. */
   isCollapsed: boolean;
@@ -32,7 +31,6 @@ export function useHeroLayout(hasPhoto: boolean, photoAspectRatio: number): Hero
   const collapseOffset = pictureHeight - HERO_TEXT_OVERLAP - sizes.row;
 
   return {
-    hasPhoto,
     heroHeight: insets.top + pictureHeight,
     isCollapsed,
     handleScroll: ({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > collapseOffset),

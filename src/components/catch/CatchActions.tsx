@@ -6,7 +6,9 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useIsSessionEditable } from '../../hooks/useSessionDetail';
 import { deleteCatch } from '../../lib/catches/catchChanges';
 import type { CatchDetail } from '../../lib/catches/findCatchDetail';
+import { buildCatchCard } from '../../lib/sharing/buildCatchCard';
 import { IconButton } from '../common/IconButton';
+import { ShareButtons } from '../sharing/ShareButtons';
 import { getCatchFormHref } from './catchFormHref';
 
 /** The buttons in the catch screen's header. */
@@ -23,6 +25,7 @@ export function CatchActions({ detail }: { detail: CatchDetail }): ReactElement 
 
   return (
     <>
+      <ShareButtons subject={detail} buildCard={buildCatchCard} />
       {isEditable && (
         <IconButton
           icon="create-outline"

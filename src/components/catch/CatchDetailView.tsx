@@ -14,6 +14,7 @@ import { PhotoHero } from '../photo/PhotoHero';
 import { PhotoStrip } from '../photo/PhotoStrip';
 import { PhotoViewer } from '../photo/PhotoViewer';
 import { SessionCard } from '../session/SessionCard';
+import { CatchWeatherCard } from '../weather/CatchWeatherCard';
 import { CatchActions } from './CatchActions';
 import { CatchHeadline } from './CatchHeadline';
 import { CatchSetupCard } from './CatchSetupCard';
@@ -33,7 +34,8 @@ export function CatchDetailView({ detail }: { detail: CatchDetail }): ReactEleme
       <HeroHeader
         title={formatSpecies(catchRecord.species)}
         subtitle={formatWeight(catchRecord.weightKg)}
-        layout={hero}
+        isCollapsed={hero.isCollapsed}
+        hasShade={photos.length > 0}
         actions={<CatchActions detail={detail} />}
       />
       <ScrollView indicatorStyle="white" scrollEventThrottle={16} onScroll={hero.handleScroll}>
@@ -47,6 +49,7 @@ export function CatchDetailView({ detail }: { detail: CatchDetail }): ReactEleme
         <View style={styles.body}>
           {catchRecord.note !== null && <AppText selectable>{catchRecord.note}</AppText>}
           <CatchSetupCard detail={detail} />
+          <CatchWeatherCard weather={detail.weather} caughtAt={catchRecord.at} spot={detail.spot} />
           {photos.length > 1 && <PhotoStrip photos={photos} onPhotoPress={setViewedPhotoId} />}
           <SectionHeader label={t('catches.session')} />
           <SessionCard summary={sessionSummary} />

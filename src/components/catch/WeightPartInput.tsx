@@ -5,9 +5,9 @@ import { colors, spacing, typography } from '../../constants/theme';
 import type { WeightPart } from '../../domain/weightInput';
 import { AppText } from '../common/AppText';
 
-// Advance widths in the display type, with tabular numerals.
-const DIGIT_WIDTH = 36;
-const SEPARATOR_WIDTH = 18;
+// Upper limits for the advance widths in the display type.
+const DIGIT_WIDTH = 38;
+const SEPARATOR_WIDTH = 20;
 
 interface WeightPartInputProps extends TextInputProps {
   part: WeightPart;
@@ -57,7 +57,6 @@ const styles = StyleSheet.create({
     padding: 0,
     fontFamily: typography.display.fontFamily,
     fontSize: typography.display.fontSize,
-    fontVariant: ['tabular-nums'],
     textAlign: 'right',
     color: colors.textPrimary,
     outlineStyle: 'solid',

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes } from '../../constants/theme';
-import type { HeroLayout } from '../../hooks/useHeroLayout';
 import { EdgeFade } from '../common/EdgeFade';
 import { ScreenHeader } from '../common/ScreenHeader';
 
@@ -14,10 +13,12 @@ const SHADE_HEIGHT = 2 * sizes.row;
 const SHADE_OPACITY = 0.85;
 
 interface HeroHeaderProps {
-  /** `title` and `subtitle` appear once `layout` is collapsed. */
+  /** `title` and `subtitle` appear once the header `isCollapsed`. */
   title: string;
   subtitle: string;
-  layout: HeroLayout;
+  isCollapsed: boolean;
+  /** False over a picture that is always dark. */
+  hasShade?: boolean;
   actions: ReactNode;
 }
 
@@ -25,7 +26,8 @@ interface HeroHeaderProps {
 export function HeroHeader({
   title,
   subtitle,
-  layout: { hasPhoto, isCollapsed },
+  isCollapsed,
+  hasShade = true,
   actions,
 }: HeroHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -35,7 +37,7 @@ export function HeroHeader({
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
-      {hasPhoto && !isCollapsed && (
+      {hasShade && !isCollapsed && (
         <EdgeFade edge="top" height={insets.top + SHADE_HEIGHT} opacity={SHADE_OPACITY} />
       )}
       <Animated.View style={[StyleSheet.absoluteFill, styles.bar, barStyle]} />

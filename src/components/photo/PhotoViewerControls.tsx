@@ -9,6 +9,7 @@ import { formatCatchTitle } from '../catch/formatCatchTitle';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { SharePhotoButton } from '../sharing/SharePhotoButton';
 
 interface PhotoViewerControlsProps {
   photos: readonly CatchPhoto[];
@@ -29,7 +30,8 @@ export function PhotoViewerControls({
   const formatter = useFormatter();
   const insets = useSafeAreaInsets();
   const photoCount = photos.length;
-  const catchRecord = photos[photoIndex]?.catchRecord;
+  const photo = photos[photoIndex];
+  const catchRecord = photo?.catchRecord;
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.controls]}>
@@ -37,6 +39,7 @@ export function PhotoViewerControls({
         <ScreenHeader
           navigation="close"
           onNavigate={onClose}
+          actions={photo && <SharePhotoButton photo={photo} />}
           title={catchRecord && formatCatchTitle(catchRecord, formatter)}
           subtitle={
             catchRecord &&

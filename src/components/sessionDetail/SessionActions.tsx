@@ -6,7 +6,9 @@ import { useCloneSession } from '../../hooks/useCloneSession';
 import { useDeleteSession } from '../../hooks/useDeleteSession';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsSessionEditable } from '../../hooks/useSessionDetail';
+import { buildSessionCard } from '../../lib/sharing/buildSessionCard';
 import { IconButton } from '../common/IconButton';
+import { ShareButtons } from '../sharing/ShareButtons';
 
 /** The buttons in Session Detail's header. */
 export function SessionActions({ detail }: { detail: SessionDetail }): ReactElement {
@@ -19,6 +21,7 @@ export function SessionActions({ detail }: { detail: SessionDetail }): ReactElem
 
   return (
     <>
+      <ShareButtons subject={detail} buildCard={buildSessionCard} />
       <IconButton
         icon="copy-outline"
         label={t('sessionDetail.clone')}

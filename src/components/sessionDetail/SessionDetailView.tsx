@@ -12,6 +12,7 @@ import { ScreenContainer } from '../common/ScreenContainer';
 import { HeroHeader } from '../photo/HeroHeader';
 import { PhotoStrip } from '../photo/PhotoStrip';
 import { PhotoViewer } from '../photo/PhotoViewer';
+import { WeatherCredit } from '../weather/WeatherCredit';
 import { BiteSheet } from './BiteSheet';
 import { SessionActions } from './SessionActions';
 import { SessionMarkers } from './SessionMarkers';
@@ -26,7 +27,7 @@ export function SessionDetailView({ detail }: { detail: SessionDetail }): ReactE
   const { session, summary } = detail;
   const timeline = useMemo(() => buildTimeline(detail), [detail]);
   const photos = pairPhotosWithCatches(detail.photos, detail.catches);
-  const hero = useHeroLayout(summary.coverPhotoId !== null, PHOTO_ASPECT_RATIO);
+  const hero = useHeroLayout(photos.length > 0, PHOTO_ASPECT_RATIO);
   const isEditable = useIsSessionEditable(session);
   const [editedBite, setEditedBite] = useState<Bite | null>(null);
   const [viewedPhotoId, setViewedPhotoId] = useState<string | null>(null);
@@ -36,7 +37,8 @@ export function SessionDetailView({ detail }: { detail: SessionDetail }): ReactE
       <HeroHeader
         title={session.title ?? formatSpotLabel(summary)}
         subtitle={formatDate(session.startedAt, 'dayWithYear', session.utcOffsetMinutes)}
-        layout={hero}
+        isCollapsed={hero.isCollapsed}
+        hasShade={photos.length > 0}
         actions={<SessionActions detail={detail} />}
       />
       <FlashList
@@ -55,6 +57,7 @@ export function SessionDetailView({ detail }: { detail: SessionDetail }): ReactE
         }
         ListFooterComponent={
           <View style={styles.footer}>
+            <WeatherCredit sources={detail.weatherSnapshots} />
             {photos.length > 1 && <PhotoStrip photos={photos} onPhotoPress={setViewedPhotoId} />}
             <SessionMarkers markers={detail.markers} />
           </View>

@@ -31,7 +31,7 @@ export function SessionHeadline({ detail }: { detail: SessionDetail }): ReactEle
       <AppText role="heading" variant="title">
         {session.title ?? spotLabel}
       </AppText>
-      {session.title !== null && <AppText variant="bodyStrong">{spotLabel}</AppText>}
+      {session.title !== null && <AppText color={colors.textSecondary}>{spotLabel}</AppText>}
       <View style={styles.row}>
         <AppText variant="caption" style={styles.times}>
           {describeTimes(session, formatter)}

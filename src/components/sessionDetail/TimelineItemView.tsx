@@ -9,6 +9,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { formatCatchTitle } from '../catch/formatCatchTitle';
 import { AppText } from '../common/AppText';
+import { CatchWeatherRow } from '../weather/CatchWeatherRow';
 import { TimelineRow } from './TimelineRow';
 
 interface TimelineItemProps<Item> {
@@ -60,7 +61,7 @@ function BiteRow({ item, onBitePress }: TimelineItemProps<BiteItem>): ReactEleme
 
 function CatchRow({ item }: { item: CatchItem }): ReactElement {
   const formatter = useFormatter();
-  const { event: catchRecord, rod, cast, photo } = item;
+  const { event: catchRecord, rod, cast, photo, weather } = item;
 
   return (
     <TimelineRow
@@ -72,6 +73,7 @@ function CatchRow({ item }: { item: CatchItem }): ReactElement {
       <AppText variant="caption" numberOfLines={2}>
         {joinParts(rod?.name, cast?.rig, cast?.hookBait)}
       </AppText>
+      <CatchWeatherRow weather={weather} />
     </TimelineRow>
   );
 }

@@ -1,8 +1,9 @@
 import { findBestOtherWeight } from '../../db/bestWeight';
-import { findRecord } from '../../db/records';
+import { findRecord, getRecord } from '../../db/records';
 import { listSessionSummaries } from '../../db/sessionSummaries';
 import { listCatchPhotos } from '../../db/tables/photos';
-import type { Cast, Catch, Photo, Rod } from '../../domain/records';
+import { describeCatchWeather, type CatchWeather } from '../../domain/catchWeather';
+import type { Cast, Catch, Photo, Rod, Spot } from '../../domain/records';
 import type { SessionSummary } from '../../domain/sessionSummary';
 import type { AccountContext } from '../account/accountContext';
 
@@ -12,6 +13,8 @@ export interface CatchDetail {
   /** Null until sync has delivered it. */
   rod: Rod | null;
   cast: Cast | null;
+  spot: Spot | null;
+  weather: CatchWeather;
   photos: Photo[];
   isPersonalBest: boolean;
 }
@@ -26,13 +29,18 @@ export async function findCatchDetail(
   const [sessionSummary] = await listSessionSummaries(database, [catchRecord.sessionId]);
   if (sessionSummary === undefined) return null;
 
-  const { rodId, castId, weightKg } = catchRecord;
+  const { rodId, castId, weightKg, weatherSnapshotId } = catchRecord;
+  const { spotId } = await getRecord(database, 'session', catchRecord.sessionId);
+  const spot = await findRecord(database, 'spot', spotId);
+  const snapshot = await findRecord(database, 'weatherSnapshot', weatherSnapshotId);
   const bestOtherWeightKg = await findBestOtherWeight(database, catchRecord);
   return {
     catchRecord,
     sessionSummary,
     rod: await findRecord(database, 'rod', rodId),
     cast: castId === null ? null : await findRecord(database, 'cast', castId),
+    spot,
+    weather: describeCatchWeather(snapshot, spot),
     photos: await listCatchPhotos(database, catchId),
     isPersonalBest: weightKg >= (bestOtherWeightKg ?? 0),
   };

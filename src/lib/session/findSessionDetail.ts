@@ -6,6 +6,7 @@ import { listSessionCatches } from '../../db/tables/catches';
 import { listSessionMarkers } from '../../db/tables/markers';
 import { listSessionPhotos } from '../../db/tables/photos';
 import { listSessionRods } from '../../db/tables/rods';
+import { listSessionWeatherSnapshots } from '../../db/tables/weatherSnapshots';
 import type { SessionDetail } from '../../domain/sessionDetail';
 import type { AccountContext } from '../account/accountContext';
 
@@ -29,6 +30,7 @@ export function findSessionDetail(
       bites: await listSessionBites(transaction, sessionId),
       catches: await listSessionCatches(transaction, sessionId),
       photos: await listSessionPhotos(transaction, sessionId),
+      weatherSnapshots: await listSessionWeatherSnapshots(transaction, sessionId),
       loadedAt,
     };
   });

@@ -7,7 +7,7 @@ export const sessionDetail = {
     'Its rods, bites, catches and photos will be removed from all your devices. This can’t be undone.',
   missingTitle: 'This session is gone',
   runningMessage: 'This session is still running.',
-  openLive: 'Open rods',
+  openLive: 'Open',
   rating: {
     title: 'How did the spot fish?',
     add: 'Rate this session',
