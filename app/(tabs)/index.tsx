@@ -53,11 +53,14 @@ function HomeContent({ liveSessions, lastSession }: HomeOverview): ReactElement 
 function EmptyHome(): ReactElement {
   const { t } = useTranslation();
   const isFirstSyncRunning = useIsFirstSyncRunning();
-  if (isFirstSyncRunning) return <LoadingPlaceholder />;
 
   return (
     <>
-      <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
+      {isFirstSyncRunning ? (
+        <LoadingPlaceholder heights={[176, 88]} />
+      ) : (
+        <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
+      )}
       <DraftNotice />
       <NewSessionButton />
       <ForecastStrip />
