@@ -46,6 +46,7 @@ function createSyncAttempt(
 ): (signal: AbortSignal) => Promise<void> {
   const { services, syncStore } = context;
   let failureCount = 0;
+  // On the monotonic clock, so that changing the device's time cannot postpone sync.
   let earliestRunAt = 0;
 
   function handleError(error: unknown): void {
@@ -53,9 +54,7 @@ function createSyncAttempt(
     if (failure === 'unexpected' || failure === 'updateRequired') services.reportError(error);
     syncStore.setState({ failure });
 
-    const now = services.getCurrentTime();
-    const retryAfterMs = getRetryAfterMs(error, now);
-    if (retryAfterMs > 0) earliestRunAt = now + retryAfterMs;
+    earliestRunAt = performance.now() + getRetryAfterMs(error, services.getCurrentTime());
     failureCount += 1;
     if (isRetryableFailure(failure))
       nextRunTimer.restart(getBackoffMs(failureCount, Math.random()));
@@ -64,7 +63,7 @@ function createSyncAttempt(
   return async (signal) => {
     nextRunTimer.cancel();
     if (!services.deviceStatus.isOnline()) return;
-    const remainingDelayMs = earliestRunAt - services.getCurrentTime();
+    const remainingDelayMs = earliestRunAt - performance.now();
     if (remainingDelayMs > 0) {
       nextRunTimer.restart(remainingDelayMs);
       return;
