@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { listSessionBites } from '../src/db/tables/bites';
 import { listSessionCatches } from '../src/db/tables/catches';
 import type { Session } from '../src/domain/records';
@@ -47,6 +47,6 @@ export async function typeText(label: string | RegExp, text: string) {
 
 /** Confirms the open date picker with `isoTime`, in the device's time zone. */
 export async function confirmPicker({ DateTimePicker }: TestServices, isoTime: string) {
-  act(() => screen.UNSAFE_getByType(DateTimePicker).props.onConfirm(new Date(isoTime)));
+  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'confirm', new Date(isoTime));
   await advanceTime(0);
 }

@@ -5,7 +5,7 @@ import { colors, spacing, typography } from '../../constants/theme';
 import type { WeightPart } from '../../domain/weightInput';
 import { AppText } from '../common/AppText';
 
-// Upper limits for the advance widths in the display type.
+// The advance widths of the display type's widest digit and of its comma.
 const DIGIT_WIDTH = 38;
 const SEPARATOR_WIDTH = 20;
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SessionDetail } from '../../domain/sessionDetail';
@@ -27,13 +26,6 @@ export function SessionActions({ detail }: { detail: SessionDetail }): ReactElem
         label={t('sessionDetail.clone')}
         onPress={() => cloneSession(session.id)}
       />
-      {isEditable && (
-        <IconButton
-          icon="create-outline"
-          label={t('sessionDetail.edit.title')}
-          onPress={() => router.navigate(`/session/edit?sessionId=${session.id}`)}
-        />
-      )}
       {isEditable && session.state === 'ended' && (
         <IconButton
           icon="trash-outline"

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,15 +7,18 @@ import type { Session } from '../../domain/records';
 import type { SessionDetail } from '../../domain/sessionDetail';
 import { getLocalUtcOffsetMinutes } from '../../domain/sessionTimes';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsSessionEditable } from '../../hooks/useSessionDetail';
 import { joinParts } from '../../i18n/formats/joinParts';
 import type { Formatter } from '../../i18n/formatter';
 import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
 import { SessionRating } from './SessionRating';
 
 export function SessionHeadline({ detail }: { detail: SessionDetail }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { session, summary, loadedAt } = detail;
+  const isEditable = useIsSessionEditable(session);
   const year = formatter.formatDate(session.startedAt, 'year', session.utcOffsetMinutes);
   const isCurrentYear = year === formatter.formatDate(loadedAt, 'year');
   const spotLabel = formatter.formatSpotLabel(summary);
@@ -28,12 +32,22 @@ export function SessionHeadline({ detail }: { detail: SessionDetail }): ReactEle
           !isCurrentYear && year,
         )}
       </AppText>
-      <AppText role="heading" variant="title">
-        {session.title ?? spotLabel}
-      </AppText>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="title" style={styles.fill}>
+          {session.title ?? spotLabel}
+        </AppText>
+        {isEditable && (
+          <IconButton
+            icon="create-outline"
+            color={colors.textSecondary}
+            label={t('sessionDetail.edit.title')}
+            onPress={() => router.navigate(`/session/edit?sessionId=${session.id}`)}
+          />
+        )}
+      </View>
       {session.title !== null && <AppText color={colors.textSecondary}>{spotLabel}</AppText>}
       <View style={styles.row}>
-        <AppText variant="caption" style={styles.times}>
+        <AppText variant="caption" style={styles.fill}>
           {describeTimes(session, formatter)}
         </AppText>
         {session.state === 'ended' && <SessionRating session={session} />}
@@ -56,11 +70,13 @@ function describeTimes(session: Session, { t, formatDate, formatTime }: Formatte
 }
 
 const styles = StyleSheet.create({
+  // The margin aligns the Edit button with the header's last button.
+  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  times: { flex: 1 },
+  fill: { flex: 1 },
 });

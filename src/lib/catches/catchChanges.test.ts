@@ -1,6 +1,7 @@
 import { buildEntitlement } from '../../../test/builders';
 import {
   buildCatchInput,
+  buildCatchSnapshot,
   insertBite,
   insertCatch,
   insertEndedSession,
@@ -224,6 +225,16 @@ describe('deleteCatch', () => {
 
     expect(await readCatch()).toBeNull();
     expect(await listPhotos()).toEqual([]);
+  });
+
+  it('deletes the weather snapshot', async () => {
+    const { context, original } = await setUpCatch();
+    const snapshot = buildCatchSnapshot(original);
+    await insertRecords(context, { weatherSnapshot: [snapshot] });
+
+    await deleteCatch(context, original.id);
+
+    expect(await findRecord(context.database, 'weatherSnapshot', snapshot.id)).toBeNull();
   });
 
   it('keeps the bite, with an unknown outcome', async () => {

@@ -1,5 +1,10 @@
 import { buildEntitlement, buildMarker } from '../../../test/builders';
-import { insertCatch, insertEndedSession, SESSION_END } from '../../../test/catchFixtures';
+import {
+  buildCatchSnapshot,
+  insertCatch,
+  insertEndedSession,
+  SESSION_END,
+} from '../../../test/catchFixtures';
 import { createRunningSession } from '../../../test/createRunningSession';
 import { createTestContext } from '../../../test/createTestContext';
 import { insertRecords } from '../../../test/logFixtures';
@@ -11,12 +16,15 @@ import { HOUR_MS } from '../../domain/time';
 import { findSessionDetail } from './findSessionDetail';
 import { deleteSession, updateSession } from './sessionChanges';
 
-/** A session of 15 rod-hours with a marker, and a catch with a photo. */
+/** A session of 15 rod-hours with a marker, and a catch with a photo and weather. */
 async function setUpSession() {
   const context = await createTestContext();
   const { session, leftRod } = await insertEndedSession(context);
   const catchRecord = await insertCatch(context, { rodId: leftRod.id, photoIds: ['photo-1'] });
-  await insertRecords(context, { marker: [buildMarker({ sessionId: session.id })] });
+  await insertRecords(context, {
+    marker: [buildMarker({ sessionId: session.id })],
+    weatherSnapshot: [buildCatchSnapshot(catchRecord)],
+  });
   return { context, sessionId: session.id, catchRecord };
 }
 
@@ -58,7 +66,16 @@ describe('deleteSession', () => {
       'SELECT DISTINCT record_type AS type FROM sync_meta WHERE version = :version ORDER BY 1',
       { version: TOMBSTONE_VERSION },
     );
-    const expectedTypes = ['bite', 'cast', 'catch', 'marker', 'photo', 'rod', 'session'];
+    const expectedTypes = [
+      'bite',
+      'cast',
+      'catch',
+      'marker',
+      'photo',
+      'rod',
+      'session',
+      'weatherSnapshot',
+    ];
     expect(tombstones.map(({ type }) => type)).toEqual(expectedTypes);
   });
 

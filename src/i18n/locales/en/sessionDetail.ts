@@ -9,7 +9,7 @@ export const sessionDetail = {
   runningMessage: 'This session is still running.',
   openLive: 'Open',
   rating: {
-    title: 'How did the spot fish?',
+    title: 'How was the spot?',
     add: 'Rate this session',
     change: 'Change the rating, now {{rating}} out of 5',
     message: 'Your rating colours this spot on the map and ranks its sectors.',
