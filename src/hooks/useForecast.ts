@@ -58,8 +58,10 @@ export function useForecast({ lat, lon }: Coordinates): ForecastResult {
     const days = listRemainingDays(storedDays, now);
     const [today] = days;
     if (forecast && today) return { status: 'ready', forecast, today, days, now, problem };
-    if (isPending || isRefreshing || (isStale && problem === null)) return { status: 'loading' };
-    return { status: forecast || problem === null ? 'expired' : problem };
+    if (isPending || isRefreshing) return { status: 'loading' };
+    if (problem !== null) return { status: forecast ? 'expired' : problem };
+    // A fresh forecast has no remaining day only if the device's date is wrong.
+    return { status: isStale ? 'loading' : 'failed' };
   }
 
   async function refreshForecast(): Promise<void> {

@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import type { BestWindow } from '../../domain/forecast/bestWindows';
 import type { DaySummary } from '../../domain/forecast/daySummaries';
-import { getHourScore, type ScoredHour } from '../../domain/forecast/scoredHours';
+import {
+  findBestHour,
+  getHourScore,
+  listRemainingHours,
+  type ScoredHour,
+} from '../../domain/forecast/scoredHours';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useWeatherFormats } from '../../hooks/useWeatherFormats';
 import { joinParts } from '../../i18n/formats/joinParts';
@@ -31,7 +36,7 @@ export function BestWindows({ day, now, onHourSelect }: BestWindowsProps): React
         action={{ label: t('forecast.scoring.open'), onPress: () => setIsScoringOpen(true) }}
       />
       {day.bestWindows.length === 0 ? (
-        <NoWindowNotice bestHour={day.bestHour} />
+        <NoWindowNotice bestHour={findBestHour(listRemainingHours(day.hours, now))} />
       ) : (
         <View style={styles.windows}>
           {day.bestWindows.map((bestWindow) => (
@@ -76,11 +81,11 @@ function WindowCard({ bestWindow, hasEnded, onPress }: WindowCardProps): ReactEl
   );
 }
 
-function NoWindowNotice({ bestHour }: { bestHour: ScoredHour }): ReactElement {
+function NoWindowNotice({ bestHour }: { bestHour: ScoredHour | undefined }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { formatSpotTime } = useWeatherFormats();
-  if (bestHour.activity === null) return <Notice message={t('forecast.windows.noReadings')} />;
+  if (!bestHour?.activity) return <Notice message={t('forecast.windows.noReadings')} />;
 
   return (
     <Notice
@@ -95,5 +100,5 @@ function NoWindowNotice({ bestHour }: { bestHour: ScoredHour }): ReactElement {
 
 const styles = StyleSheet.create({
   windows: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  window: { flexGrow: 1, minWidth: '48%', gap: 0, paddingVertical: spacing.md },
+  window: { flexGrow: 1, flexBasis: '45%', gap: 0, paddingVertical: spacing.md },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import type { DaySummary } from '../../domain/forecast/daySummaries';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -50,6 +50,8 @@ interface DayOptionProps {
 function DayOption({ day, isSelected, onPress }: DayOptionProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
+  const { fontScale } = useWindowDimensions();
+  const width = sizes.touchTarget * Math.max(fontScale, 1);
   const { at, utcOffsetMinutes, activity } = day.bestHour;
   const dayName = formatDate(at, 'longDay', utcOffsetMinutes);
   const score = activity && formatNumber(activity.score);
@@ -60,7 +62,7 @@ function DayOption({ day, isSelected, onPress }: DayOptionProps): ReactElement {
       aria-checked={isSelected}
       aria-label={score ? t('forecast.dayDescription', { day: dayName, score }) : dayName}
       onPress={onPress}
-      style={[styles.day, isSelected && styles.selectedDay]}
+      style={[styles.day, { width }, isSelected && styles.selectedDay]}
     >
       <AppText variant="captionStrong">{formatDate(at, 'weekday', utcOffsetMinutes)}</AppText>
       <SkyIcon sky={day.sky} color={isSelected ? colors.accent : undefined} />
@@ -78,8 +80,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    minWidth: sizes.touchTarget,
-    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
     borderWidth: sizes.border,

@@ -7,6 +7,7 @@ import {
 } from '../../domain/forecast/scoredHours';
 import type { ReadyForecast } from '../../hooks/useForecast';
 import { useFormatter } from '../../hooks/useFormatter';
+import { joinParts } from '../../i18n/formats/joinParts';
 import { useServices } from '../../services/ServicesContext';
 import { ListCard } from '../common/ListCard';
 import { Notice } from '../common/Notice';
@@ -30,7 +31,7 @@ export function ForecastDetails({
   onRefresh,
 }: ForecastDetailsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAge } = useFormatter();
+  const { formatAge, formatDate } = useFormatter();
   const { playHaptic } = useServices();
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const [selectedAt, setSelectedAt] = useState<number | null>(null);
@@ -38,6 +39,7 @@ export function ForecastDetails({
   const day = days.find(({ date }) => date === selectedDate) ?? today;
   const currentHour = day.hours.find((hour) => containsTime(hour, now));
   const selectedHour = day.hours.find(({ at }) => at === selectedAt) ?? currentHour ?? day.bestHour;
+  const dateText = formatDate(selectedHour.at, 'dayMonth', selectedHour.utcOffsetMinutes);
   const age = formatAge(forecast.fetchedAt, now);
   const retryAction = { label: t('common.retry'), onPress: onRefresh, isDisabled: isRefreshing };
 
@@ -64,7 +66,10 @@ export function ForecastDetails({
         onHourSelect={selectHour}
       />
       <BestWindows day={day} now={now} onHourSelect={selectHour} />
-      <SectionHeader label={t('forecast.hourly')} value={t('forecast.updated', { age })} />
+      <SectionHeader
+        label={joinParts(t('forecast.hourly'), dateText)}
+        value={t('forecast.updated', { age })}
+      />
       <ListCard role="list">
         {listRemainingHours(day.hours, now).map((hour) => (
           <HourRow key={hour.at} hour={hour} isCurrent={hour === currentHour} />

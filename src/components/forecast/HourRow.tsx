@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { colors, sizes, spacing, typography } from '../../constants/theme';
 import type { ScoredHour } from '../../domain/forecast/scoredHours';
 import { useWeatherFormats } from '../../hooks/useWeatherFormats';
@@ -12,6 +12,9 @@ import { useReadingItems, type ReadingItem } from '../weather/useReadingItems';
 
 const BADGE_TONES = { Low: 'error', Fair: 'neutral', Good: 'good' } as const;
 
+/** At the default text size, the four columns fit a 360 pt screen. Larger text wraps them. */
+const COLUMN_WIDTHS = { time: 50, wind: 98, cloud: 71, activity: 72 };
+
 interface HourRowProps {
   hour: ScoredHour;
   isCurrent: boolean;
@@ -22,6 +25,11 @@ export const HourRow = memo(function HourRow({ hour, isCurrent }: HourRowProps):
   const { t } = useTranslation();
   const { formatActivity, formatSpotTime, formatTemperature, formatWeather } = useWeatherFormats();
   const { wind, pressure, cloud, rain } = useReadingItems(hour, hour.pressureTrend);
+  const { fontScale } = useWindowDimensions();
+  const getColumnStyle = (column: keyof typeof COLUMN_WIDTHS): ViewStyle => ({
+    flexGrow: 1,
+    flexBasis: COLUMN_WIDTHS[column] * Math.max(fontScale, 1),
+  });
   const description = joinParts(
     formatSpotTime(hour),
     formatActivity(hour.activity),
@@ -33,27 +41,27 @@ export const HourRow = memo(function HourRow({ hour, isCurrent }: HourRowProps):
 
   return (
     <View accessible role="listitem" aria-label={description} style={styles.row}>
-      <View style={styles.narrowColumn}>
+      <View style={getColumnStyle('time')}>
         <AppText variant="control" color={isCurrent ? colors.accent : colors.textPrimary} isTabular>
-          {isCurrent ? t('forecast.now') : formatSpotTime(hour)}
+          {formatSpotTime(hour)}
         </AppText>
         <View style={styles.reading}>
           <SkyIcon sky={hour.sky} size={sizes.iconSmall} color={colors.textPrimary} />
           <AppText variant="control">{formatTemperature(hour.tempC)}</AppText>
         </View>
       </View>
-      <View style={styles.wideColumn}>
+      <View style={getColumnStyle('wind')}>
         <Reading {...wind} />
         <Reading {...pressure} />
       </View>
-      <View style={styles.mediumColumn}>
+      <View style={getColumnStyle('cloud')}>
         <Reading {...cloud} />
         <Reading {...rain} />
       </View>
       <Badge
         label={formatActivity(hour.activity)}
         tone={hour.activity ? BADGE_TONES[hour.activity.label] : 'neutral'}
-        style={styles.badge}
+        style={[styles.badge, getColumnStyle('activity')]}
       />
     </View>
   );
@@ -70,18 +78,15 @@ function Reading({ icon, value }: ReadingItem): ReactElement | null {
   );
 }
 
-// The minimum widths align the columns of all rows. Large text wraps the columns instead.
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    rowGap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  narrowColumn: { flexGrow: 1, minWidth: '17%' },
-  wideColumn: { flexGrow: 1, minWidth: '33%' },
-  mediumColumn: { flexGrow: 1, minWidth: '23%' },
-  badge: { justifyContent: 'center', minWidth: '25%', paddingHorizontal: spacing.xs },
+  badge: { justifyContent: 'center', paddingHorizontal: spacing.xs },
   reading: {
     flexDirection: 'row',
     alignItems: 'center',

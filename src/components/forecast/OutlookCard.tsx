@@ -11,11 +11,11 @@ import { useWeatherFormats } from '../../hooks/useWeatherFormats';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { HourBarChart } from '../common/HourBarChart';
-import { SkyIcon } from '../weather/SkyIcon';
+import { LARGE_SKY_ICON_SIZE, SkyIcon } from '../weather/SkyIcon';
 import { WeatherCredit } from '../weather/WeatherCredit';
 import { createActivityBars } from './activityColors';
 
-const CHART_HEIGHT = 60;
+const CHART_HEIGHT = 64;
 
 interface OutlookCardProps {
   state: ReadyForecast;
@@ -36,7 +36,9 @@ export function OutlookCard({ state, onPress }: OutlookCardProps): ReactElement 
           <AppText variant="heading">{formatOutlook(getOutlook(days, now))}</AppText>
           {currentHour && <AppText variant="caption">{formatWeather(currentHour)}</AppText>}
         </View>
-        {currentHour && <SkyIcon sky={currentHour.sky} size={spacing.xxl} color={colors.accent} />}
+        {currentHour && (
+          <SkyIcon sky={currentHour.sky} size={LARGE_SKY_ICON_SIZE} color={colors.accent} />
+        )}
       </View>
       <HourBarChart
         bars={createActivityBars(today.hours, now)}
@@ -56,7 +58,12 @@ export function OutlookCard({ state, onPress }: OutlookCardProps): ReactElement 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingBottom: spacing.xs,
+  },
   text: { flex: 1 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

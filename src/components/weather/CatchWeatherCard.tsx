@@ -15,7 +15,7 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { MoonPhase } from './MoonPhase';
 import { ReadingGrid } from './ReadingGrid';
-import { SkyIcon } from './SkyIcon';
+import { LARGE_SKY_ICON_SIZE, SkyIcon } from './SkyIcon';
 import { WeatherCredit } from './WeatherCredit';
 
 interface CatchWeatherCardProps {
@@ -51,7 +51,7 @@ function Conditions({ weather: { snapshot, sky } }: { weather: AvailableWeather 
   return (
     <>
       <View accessible style={styles.summary}>
-        <SkyIcon sky={sky} size={spacing.xxl} color={colors.accent} />
+        <SkyIcon sky={sky} size={LARGE_SKY_ICON_SIZE} color={colors.accent} />
         <AppText variant="title">{formatTemperature(snapshot.tempC)}</AppText>
         <AppText color={colors.textSecondary} style={styles.text}>
           {sky && t(`weather.sky.${sky}`)}

@@ -14,6 +14,8 @@ const SKY_ICONS: Record<Sky, IconName> = {
   snow: 'snow-outline',
 };
 
+export const LARGE_SKY_ICON_SIZE = 32;
+
 interface SkyIconProps {
   sky: Sky | null;
   size?: number;

@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, TextStyle } from 'react-native';
 import { colors } from '../../constants/theme';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { AppText } from '../common/AppText';
 
 interface WeatherCreditProps {
   sources: readonly { credit: string | null }[];
-  style?: StyleProp<TextStyle>;
 }
 
 /** The attribution that the weather provider's licence requires beside its data. */
-export function WeatherCredit({ sources, style }: WeatherCreditProps): ReactElement | null {
+export function WeatherCredit({ sources }: WeatherCreditProps): ReactElement | null {
   const text = joinParts(...new Set(sources.map(({ credit }) => credit)));
   if (text === '') return null;
 
   return (
-    <AppText variant="axis" color={colors.textMuted} style={style}>
+    <AppText variant="axis" color={colors.textMuted}>
       {text}
     </AppText>
   );

@@ -1,6 +1,6 @@
 import { greatest, range, sum } from 'd3-array';
 import type { SpotTime } from './forecast';
-import { getHourScore, isGoodHour, type ScoredHour } from './scoredHours';
+import { findBestHour, getHourScore, isGoodHour, type ScoredHour } from './scoredHours';
 
 const MAX_WINDOW_HOURS = 5;
 const SHORTENED_WINDOW_HOURS = 3;
@@ -39,6 +39,6 @@ function shortenLongRun(run: ScoredHour[]): ScoredHour[] {
 function createWindow(run: readonly ScoredHour[]): BestWindow | undefined {
   const start = run.at(0);
   const end = run.at(-1)?.end;
-  const peakHour = greatest(run, getHourScore);
+  const peakHour = findBestHour(run);
   return start && end && peakHour && { start, end, peakHour };
 }

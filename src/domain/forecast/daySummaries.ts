@@ -1,9 +1,9 @@
-import { greatest, group, max, mean, min, sum } from 'd3-array';
+import { group, max, mean, min, sum } from 'd3-array';
 import moment from 'moment';
 import { classifySky, type Sky } from '../weather';
 import { findBestWindows, type BestWindow } from './bestWindows';
 import type { Forecast, ForecastDay, SpotTime } from './forecast';
-import { containsTime, getHourScore, scoreHours, type ScoredHour } from './scoredHours';
+import { containsTime, findBestHour, scoreHours, type ScoredHour } from './scoredHours';
 
 /** A day with less rain in total takes its sky from the cloud cover. */
 const MIN_RAINY_DAY_MM = 1;
@@ -19,7 +19,6 @@ interface DayWeather {
 export interface DaySummary extends DayWeather, Pick<ForecastDay, 'date' | 'moonPhase'> {
   /** 24 hours, or 23 or 25 on a day when the clocks change. */
   hours: ScoredHour[];
-  /** The earliest hour with the day's highest score. */
   bestHour: ScoredHour;
   bestWindows: BestWindow[];
   sunrise: SpotTime | null;
@@ -44,7 +43,7 @@ function getLocalDate({ at, utcOffsetMinutes }: SpotTime): string {
 }
 
 function summarizeDay(day: ForecastDay, hours: ScoredHour[]): DaySummary | null {
-  const bestHour = greatest(hours, getHourScore);
+  const bestHour = findBestHour(hours);
   if (bestHour === undefined) return null;
 
   const createSpotTime = (at: number): SpotTime => {

@@ -1,3 +1,4 @@
+import { greatest } from 'd3-array';
 import { calculateActivityScore, isDawnOrDusk, type Activity } from '../activityScore';
 import { isBeforeSolarNoon, isSunUp } from '../astronomy';
 import { HOUR_MS } from '../time';
@@ -41,6 +42,11 @@ export function scoreHours(forecast: Forecast): ScoredHour[] {
 /** An hour with no readings ranks below every other. */
 export function getHourScore(hour: ScoredHour): number {
   return hour.activity?.score ?? 0;
+}
+
+/** Returns the earliest of the hours with the highest score. */
+export function findBestHour(hours: readonly ScoredHour[]): ScoredHour | undefined {
+  return greatest(hours, getHourScore);
 }
 
 export function isGoodHour(hour: ScoredHour): boolean {

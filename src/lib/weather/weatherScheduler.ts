@@ -6,7 +6,7 @@ import { startEventTask, type StopTask } from '../account/startEventTask';
 import { fillCatchWeather } from './fillCatchWeather';
 
 /** With `WEATHER_TIMEOUT_MS`, a request that hangs is repeated twice within a minute. */
-export const WEATHER_RETRY_DELAY_MS = 15 * SECOND_MS;
+const WEATHER_RETRY_DELAY_MS = 15 * SECOND_MS;
 export const WEATHER_BATCH_SIZE = 4;
 
 const TRIGGER_EVENT_NAMES: AccountEventName[] = [

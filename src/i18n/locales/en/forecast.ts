@@ -37,7 +37,6 @@ export const forecast = {
     noReadings: 'The weather service has no data for this day yet.',
   },
   hourly: 'Hourly',
-  now: 'Now',
   /** `age` reads like "20 minutes ago". */
   updated: 'Updated {{age}}',
   scoring: {
