@@ -1,0 +1,80 @@
+import type { components } from '../../src/api/schema.generated';
+import { findStoredForecast } from '../../src/db/forecasts';
+import { listPendingCatches } from '../../src/db/pendingWeather';
+import { summarizeDays } from '../../src/domain/forecast/daySummaries';
+import { DAY_MS } from '../../src/domain/time';
+import type { AccountContext } from '../../src/lib/account/accountContext';
+import { findCatchDetail } from '../../src/lib/catches/findCatchDetail';
+import { downloadForecast } from '../../src/lib/weather/downloadForecast';
+import { fillCatchWeather } from '../../src/lib/weather/fillCatchWeather';
+import { setUpTestServer } from '../sync/setUpTestServer';
+import { createDevicePair, syncDevices } from '../sync/syncFixtures';
+import { insertPendingCatch } from '../weather/catchFixtures';
+import { buildForecast, buildForecastDay, buildHours } from '../weather/weatherBuilders';
+
+type WeatherResponse = components['schemas']['WeatherResponse'];
+
+const TROMSO = { lat: 69.6, lon: 18.9 };
+const KATHMANDU = { lat: 27.7, lon: 85.3 };
+
+const getServer = setUpTestServer();
+
+async function insertCatchWithWeather(context: AccountContext, at: number) {
+  const catchRecord = await insertPendingCatch(context, { at });
+  const filter = { shouldIncludeSynced: false, limit: 1 };
+  const [pendingCatch] = await listPendingCatches(context.database, filter);
+  await fillCatchWeather(context, pendingCatch, new AbortController().signal);
+  return catchRecord;
+}
+
+/** Scores `date` in Tromsø with the server's sun times for that date. */
+async function listTromsoFactorTypes({ api }: AccountContext, date: string) {
+  const params = { ...TROMSO, at: `${date}T12:00:00.000Z` };
+  const { data } = await api.get<WeatherResponse>('/weather', { params });
+  const forecast = buildForecast({
+    position: TROMSO,
+    hours: buildHours(24, undefined, Date.parse(date)),
+    days: [buildForecastDay({ date })],
+    sunEventTimes: [data.sunrise, data.sunset].filter((time) => time !== null).map(Date.parse),
+  });
+  const factors = summarizeDays(forecast)[0].hours.flatMap((hour) => hour.activity?.factors ?? []);
+  return factors.map(({ type }) => type);
+}
+
+it.each([
+  ['2026-06-21', false],
+  ['2026-09-21', true],
+])('at 69.6° N on %s, an hour gets the dawn or dusk bonus: %s', async (date, expected) => {
+  const { phone } = await createDevicePair(getServer());
+
+  const factorTypes = await listTromsoFactorTypes(phone, date);
+
+  expect(factorTypes.includes('dawnOrDusk')).toBe(expected);
+});
+
+it('stores seven whole local days for a spot at UTC+05:45', async () => {
+  const { phone } = await createDevicePair(getServer());
+
+  await downloadForecast(phone, KATHMANDU);
+
+  const forecast = await findStoredForecast(phone.database, KATHMANDU);
+  const hourCounts = forecast && summarizeDays(forecast).map(({ hours }) => hours.length);
+  expect(hourCounts).toEqual([24, 24, 24, 24, 24, 24, 24]);
+});
+
+it('syncs the weather of a catch to another device', async () => {
+  const { phone, tablet } = await createDevicePair(getServer());
+  const catchRecord = await insertCatchWithWeather(phone, Date.now());
+
+  await syncDevices(phone, tablet);
+
+  expect((await findCatchDetail(tablet, catchRecord.id))?.weather.status).toBe('available');
+});
+
+it('ends a catch older than the provider’s records as unavailable', async () => {
+  const { phone } = await createDevicePair(getServer());
+
+  const catchRecord = await insertCatchWithWeather(phone, Date.now() - 93 * DAY_MS);
+
+  expect((await findCatchDetail(phone, catchRecord.id))?.weather.status).toBe('unavailable');
+});
