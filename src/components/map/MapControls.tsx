@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TILE_COLOURS } from '../../constants/mapTiles';
 import { colors, spacing } from '../../constants/theme';
@@ -13,9 +14,10 @@ import { ArchiveNotice } from './ArchiveNotice';
 import { LocateButton } from './LocateButton';
 import { ScaleBar } from './ScaleBar';
 
-/** The scale, credits, notices and buttons along the bottom of a map that can be moved. */
+/** The scale, credits, notices and buttons of a map that can be moved. */
 export function MapControls(): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const { viewport, moveCamera } = useMap();
 
   function changeZoom(levelCount: number): void {
@@ -23,50 +25,52 @@ export function MapControls(): ReactElement {
   }
 
   return (
-    <View style={styles.controls}>
-      <View style={styles.information}>
-        <ArchiveNotice />
+    <View
+      style={[StyleSheet.absoluteFill, styles.controls, { paddingTop: insets.top + spacing.sm }]}
+    >
+      <ArchiveNotice />
+      <View style={styles.bottomRow}>
         <View style={styles.legend}>
           <ScaleBar />
           <AppText variant="axis" color={colors.textMuted}>
             {t('map.credits')}
           </AppText>
         </View>
-      </View>
-      <View style={styles.buttons}>
-        <IconButton
-          variant="outline"
-          icon="add"
-          label={t('map.zoomIn')}
-          onPress={() => changeZoom(1)}
-        />
-        <IconButton
-          variant="outline"
-          icon="remove"
-          label={t('map.zoomOut')}
-          onPress={() => changeZoom(-1)}
-        />
-        <LocateButton />
+        <View style={styles.buttons}>
+          <IconButton
+            variant="outline"
+            icon="add"
+            label={t('map.zoomIn')}
+            onPress={() => changeZoom(1)}
+          />
+          <IconButton
+            variant="outline"
+            icon="remove"
+            label={t('map.zoomOut')}
+            onPress={() => changeZoom(-1)}
+          />
+          <LocateButton />
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The bottom offset leaves the native map's own logo and legal link uncovered.
+  // The bottom padding leaves the native map's own logo and legal link uncovered.
   controls: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    bottom: spacing.xxl,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xxl,
     pointerEvents: 'box-none',
   },
-  information: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+  bottomRow: {
+    marginTop: 'auto',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
   legend: {
-    alignSelf: 'flex-start',
     gap: spacing.xxs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,

@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import { doPinsOverlap } from '../../domain/map/clusters';
 import { getScreenPoint } from '../../domain/map/viewport';
 import type { Coordinates } from '../../domain/records';
 import { useMap } from '../../hooks/useMap';
@@ -11,6 +10,8 @@ import type { Town } from '../../lib/map/towns';
 import type { TileArchive } from '../../services/maps';
 import { MapMarker } from './MapMarker';
 import { MapText } from './MapText';
+
+const PIN_CLEARANCE = { x: 60, y: 38 };
 
 interface TownLabelsProps {
   archive: TileArchive;
@@ -23,8 +24,10 @@ export function TownLabels({ archive, pinPositions }: TownLabelsProps): ReactEle
   const { viewport } = useMap();
   const pinPoints = pinPositions.map((position) => getScreenPoint(viewport, position));
   const towns = useVisibleTowns(archive, viewport).filter((town) => {
-    const townPoint = getScreenPoint(viewport, town);
-    return !pinPoints.some((pinPoint) => doPinsOverlap(pinPoint, townPoint));
+    const { x, y } = getScreenPoint(viewport, town);
+    return pinPoints.every(
+      (pin) => Math.abs(pin.x - x) > PIN_CLEARANCE.x || Math.abs(pin.y - y) > PIN_CLEARANCE.y,
+    );
   });
 
   return (

@@ -18,7 +18,7 @@ import { SpotOverview } from './SpotOverview';
 import { SpotStatistics } from './SpotStatistics';
 
 /** The scroll offset at which the spot's name reaches the header. */
-const OPAQUE_HEADER_OFFSET = 130;
+const OPAQUE_HEADER_OFFSET = 150;
 
 function renderSession({ item: summary }: { item: SessionSummary }): ReactElement {
   return (

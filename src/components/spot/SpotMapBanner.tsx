@@ -9,7 +9,7 @@ import { MapMarker } from '../map/MapMarker';
 import { OfflineMap } from '../map/OfflineMap';
 import { RatingPin } from '../map/RatingPin';
 
-const BANNER_HEIGHT = 210;
+const BANNER_HEIGHT = 232;
 
 /** Extends under the status bar, into the screen's side margins and under the title below it. */
 export function SpotMapBanner({ spot }: { spot: SpotSummary }): ReactElement {

@@ -8,7 +8,7 @@ export const PIN_SIZE: Size = { width: 80, height: 48 };
 /** Spots whose pins would overlap. It is drawn at its first spot. */
 export type Cluster<T extends Coordinates> = [T, ...T[]];
 
-export function doPinsOverlap(first: Point, second: Point): boolean {
+function doPinsOverlap(first: Point, second: Point): boolean {
   return (
     Math.abs(first.x - second.x) < PIN_SIZE.width && Math.abs(first.y - second.y) < PIN_SIZE.height
   );

@@ -4,6 +4,9 @@ import { getCoordinatesAtOffset, type Viewport } from '../../domain/map/viewport
 import type { Coordinates } from '../../domain/records';
 import type { TileArchive } from '../../services/maps';
 
+/** The margins around town names leave room to show them this much before `minZoom`. */
+const ZOOM_TOLERANCE = 0.4;
+
 export type Town = Coordinates & { name: string; minZoom: number };
 
 /** Returns the archive paths that hold every town shown in `viewport`. */
@@ -30,7 +33,7 @@ export function selectVisibleTowns(towns: Town[], viewport: Viewport): Town[] {
   const crossesAntimeridian = west > east;
   return towns.filter(
     ({ lat, lon, minZoom }) =>
-      minZoom <= viewport.zoom &&
+      minZoom <= viewport.zoom + ZOOM_TOLERANCE &&
       lat >= south &&
       lat <= north &&
       (crossesAntimeridian ? lon >= west || lon <= east : lon >= west && lon <= east),

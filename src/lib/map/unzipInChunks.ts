@@ -1,5 +1,7 @@
 import { Unzip, UnzipInflate } from 'fflate';
 
+import { yieldToEventLoop } from '../yieldToEventLoop';
+
 const CHUNK_BYTE_COUNT = 32 * 1024;
 
 function concatenateBytes(parts: Uint8Array[]): Uint8Array {
@@ -31,6 +33,6 @@ export async function unzipInChunks(
   for (let start = 0; start < archive.length; start += CHUNK_BYTE_COUNT) {
     const end = start + CHUNK_BYTE_COUNT;
     unzip.push(archive.subarray(start, end), end >= archive.length);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   }
 }

@@ -16,6 +16,9 @@ import {
 const IS_ANDROID = Platform.OS === 'android';
 const ANIMATION_DURATION_MS = 300;
 
+/** Beyond this, react-native-maps crops a 256-pixel tile to less than one pixel. */
+const MAX_OVERZOOM_LEVELS = 8;
+
 const convertRegionToCamera = IS_ANDROID ? convertGoogleRegionToCamera : convertAppleRegionToCamera;
 
 /**
@@ -65,6 +68,7 @@ export function NativeTileMap({
           tileCachePath={archive.getUri(IMAGE_DIRECTORY)}
           tileSize={TILE_IMAGE_SIZE}
           maximumNativeZ={EUROPE_MAX_ZOOM}
+          maximumZ={EUROPE_MAX_ZOOM + MAX_OVERZOOM_LEVELS}
           offlineMode
           shouldReplaceMapContent
         />

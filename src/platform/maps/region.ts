@@ -31,7 +31,7 @@ export function convertAppleRegionToCamera(region: Region, width: number): Camer
  * view, and `longitudeDelta` is negative across the antimeridian.
  */
 export function convertGoogleRegionToCamera(region: Region, width: number): Camera {
-  const longitudeDelta = (region.longitudeDelta + 360) % 360;
+  const longitudeDelta = region.longitudeDelta + (region.longitudeDelta < 0 ? 360 : 0);
   const { lat, lon, zoom } = convertAppleRegionToCamera({ ...region, longitudeDelta }, width);
   const north = projectCoordinates({ lat: lat + region.latitudeDelta / 2, lon }, zoom);
   const south = projectCoordinates({ lat: lat - region.latitudeDelta / 2, lon }, zoom);
