@@ -2,7 +2,6 @@ import type { AnalyticsFilter } from '../../domain/analytics/report';
 import { getLocalBounds } from '../../domain/dateRange';
 import type { FishingType } from '../../domain/records';
 import { MINUTE_MS } from '../../domain/time';
-import { CAST_END_SQL } from '../castDuration';
 import { MAX_DURATION_SQL, MAX_UTC_OFFSET_MS, SESSION_OVERLAP_SQL } from '../sessionTimeSql';
 
 /** The parameters that the SQL fragments of this module bind. */
@@ -29,7 +28,7 @@ export const SPOT_AND_TYPE_SQL = `
  * The sessions that can have a record in the range. Local times have no index, so this bounds a
  * scan of `sessions_by_start`. Reports join with CROSS JOIN, which keeps that scan the outer loop.
  */
-const CANDIDATE_SESSION_SQL = `
+export const CANDIDATE_SESSION_SQL = `
   sessions.started_at >= :localStart - ${MAX_UTC_OFFSET_MS} - ${MAX_DURATION_SQL}
   AND sessions.started_at < :localEnd + ${MAX_UTC_OFFSET_MS}
   AND ${SPOT_AND_TYPE_SQL}`;
@@ -43,19 +42,3 @@ export const BITE_IN_SCOPE_SQL = `${CANDIDATE_SESSION_SQL}
 
 export const CATCH_IN_SCOPE_SQL = `${CANDIDATE_SESSION_SQL}
   AND catches.at + catches.utc_offset_minutes * ${MINUTE_MS} BETWEEN :localStart AND :localEnd - 1`;
-
-const CAST_OFFSET_SQL = `casts.utc_offset_minutes * ${MINUTE_MS}`;
-
-/**
- * Casts, clipped to the range. One outside the range has `local_end <= local_start`. Both are
- * integers, although a driver can bind a JavaScript number as a REAL.
- */
-export const CLIPPED_CASTS_SQL = `
-  SELECT
-    casts.rowid AS cast_rowid, casts.started_at,
-    casts.rig_key, casts.hook_bait_key, casts.stick_mix_key,
-    MAX(CAST(:localStart AS INTEGER), casts.started_at + ${CAST_OFFSET_SQL}) AS local_start,
-    MIN(CAST(:localEnd AS INTEGER), ${CAST_END_SQL} + ${CAST_OFFSET_SQL}) AS local_end
-  FROM sessions
-  CROSS JOIN casts ON casts.session_id = sessions.id
-  WHERE ${CANDIDATE_SESSION_SQL}`;

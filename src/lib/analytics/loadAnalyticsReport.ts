@@ -1,4 +1,5 @@
 import { listBiteDelays } from '../../db/analytics/biteDelays';
+import { listCastGroups } from '../../db/analytics/castGroups';
 import { listHourSamples } from '../../db/analytics/hours';
 import { listPersonalBests } from '../../db/analytics/personalBests';
 import { listTopSectors, listTopSpots } from '../../db/analytics/ratings';
@@ -17,11 +18,12 @@ export async function loadAnalyticsReport(
   now: number,
 ): Promise<AnalyticsReport> {
   const scope = createReportScope(filter, now);
+  const castGroups = await listCastGroups(executor, scope);
   return {
     filter,
     totals: await getTotals(executor, scope),
-    hours: await listHourSamples(executor, scope),
-    setups: rankSetups(await listSetupTotals(executor, scope)),
+    hours: await listHourSamples(executor, scope, castGroups),
+    setups: rankSetups(await listSetupTotals(executor, scope, castGroups)),
     biteDelays: await listBiteDelays(executor, scope),
     species: await listSpeciesTotals(executor, scope),
     topSpots: await listTopSpots(executor, scope),
