@@ -47,7 +47,9 @@ export function BiteHoursCard({ hours }: { hours: readonly BiteSample[] }): Reac
   const describedHours = selectedSample
     ? { ...selectedSample, startHour: selectedHour, endHour: selectedHour + 1 }
     : bestHours;
-  const description = describedHours ? describeHours(describedHours, metric, formatter) : '';
+  const description = describedHours ? describeHours(describedHours, formatter) : '';
+  const rateText =
+    describedHours && metric === 'rate' ? describeRate(describedHours, formatter) : undefined;
 
   function selectMetric(nextMetric: BiteMetric): void {
     setMetric(nextMetric);
@@ -55,39 +57,40 @@ export function BiteHoursCard({ hours }: { hours: readonly BiteSample[] }): Reac
   }
 
   return (
-    <ReportCard label={t('analytics.hours.title')} conclusion={conclusion}>
+    <ReportCard label={t('analytics.hours.title')} value={rateText} conclusion={conclusion}>
       <HourBarChart
         bars={createBiteHourBars(hours, metric)}
         summary={conclusion}
         selection={{ index: selectedHour, onChange: setSelectedHour, description }}
       />
+      {describedHours && <AppText variant="caption">{description}</AppText>}
       <ChipGroup
         label={t('analytics.hours.title')}
         options={METRICS.map((value) => ({ value, label: t(`analytics.hours.${value}`) }))}
         value={metric}
         onChange={selectMetric}
       />
-      {describedHours && <AppText variant="caption">{description}</AppText>}
       {metric === 'rate' && <AppText variant="caption">{t('analytics.hours.rateHint')}</AppText>}
     </ReportCard>
   );
 }
 
-/** "05:00 – 08:00 · 12 bites in 40 rod-hours · 0.30 per rod-hour" */
+/** "05:00 – 08:00 · 12 bites in 40 rod-hours" */
 function describeHours(
-  hourWindow: Omit<HourWindow, 'hourIndexes'>,
-  metric: BiteMetric,
+  { startHour, endHour, biteCount, rodHours }: Omit<HourWindow, 'hourIndexes'>,
   formatter: Formatter,
 ): string {
   const { t } = formatter;
-  const { startHour, endHour, biteCount, rodHours } = hourWindow;
-  const rate = formatRate(calculateBiteMetric(hourWindow, 'rate'), formatter);
+  const start = formatHour(startHour, formatter);
+  const end = formatHour(endHour, formatter);
   return joinParts(
-    t('analytics.hours.span', {
-      start: formatHour(startHour, formatter),
-      end: formatHour(endHour, formatter),
-    }),
+    t('analytics.hours.span', { start, end }),
     formatSample(t('common.biteCount', { count: biteCount }), rodHours, formatter),
-    metric === 'rate' && t('analytics.hours.biteRate', { rate }),
   );
+}
+
+/** "0.30 per rod-hour" */
+function describeRate(sample: BiteSample, formatter: Formatter): string {
+  const rate = formatRate(calculateBiteMetric(sample, 'rate'), formatter);
+  return formatter.t('analytics.hours.biteRate', { rate });
 }

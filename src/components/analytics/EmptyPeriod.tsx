@@ -8,7 +8,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { formatPeriod } from '../../i18n/formats/analyticsFormats';
 import { EmptyState } from '../common/EmptyState';
 import { QueryView } from '../common/QueryView';
-import type { LabelledAction } from '../common/TextButton';
 
 interface EmptyPeriodProps {
   filter: AnalyticsFilter;
@@ -28,34 +27,33 @@ export function EmptyPeriod({
   const formatter = useFormatter();
   const nearestDayQuery = useNearestSessionDay(filter);
 
-  function getGuidance(nearestDay: string | null): { message: string; action: LabelledAction } {
+  function renderEmptyState(nearestDay: string | null): ReactElement {
     if (nearestDay === null) {
-      return {
-        message: t('analytics.emptyPeriod.noMatchMessage'),
-        action: { label: t('history.clearFilters'), onPress: onClearFilters },
-      };
+      return (
+        <EmptyState
+          icon="funnel-outline"
+          title={t('history.noMatchTitle')}
+          message={t('analytics.emptyPeriod.noMatchMessage')}
+          action={{ label: t('history.clearFilters'), onPress: onClearFilters }}
+        />
+      );
     }
+
     const nearestPeriod = createPeriod(unit === 'custom' ? 'month' : unit, nearestDay);
     const date = formatter.formatDate(getDayStart(nearestDay), 'dayWithYear');
     const period = formatPeriod(nearestPeriod.range, formatter);
-    return {
-      message: t('analytics.emptyPeriod.nearestMessage', { date }),
-      action: {
-        label: t('analytics.emptyPeriod.showPeriod', { period }),
-        onPress: () => onPeriodChange(nearestPeriod),
-      },
-    };
+    return (
+      <EmptyState
+        icon="calendar-outline"
+        title={t('analytics.emptyPeriod.title')}
+        message={t('analytics.emptyPeriod.nearestMessage', { date })}
+        action={{
+          label: t('analytics.emptyPeriod.showPeriod', { period }),
+          onPress: () => onPeriodChange(nearestPeriod),
+        }}
+      />
+    );
   }
 
-  return (
-    <QueryView query={nearestDayQuery}>
-      {(nearestDay) => (
-        <EmptyState
-          icon="calendar-outline"
-          title={t('analytics.emptyPeriod.title')}
-          {...getGuidance(nearestDay)}
-        />
-      )}
-    </QueryView>
-  );
+  return <QueryView query={nearestDayQuery}>{renderEmptyState}</QueryView>;
 }

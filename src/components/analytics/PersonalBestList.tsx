@@ -16,7 +16,7 @@ import { PhotoImage } from '../photo/PhotoImage';
 
 interface PersonalBestListProps {
   personalBests: readonly PersonalBest[];
-  /** A best that was caught in this range is marked. */
+  /** A best that was caught in this range is marked, unless all of them were. */
   range: DateRange;
 }
 
@@ -24,6 +24,8 @@ export function PersonalBestList({ personalBests, range }: PersonalBestListProps
   const { t } = useTranslation();
   const { formatDate, formatSpecies, formatWeight } = useFormatter();
   const { visibleItems, toggleAction } = useCollapsedList(personalBests, TOP_COUNT);
+  const periodBests = personalBests.filter((best) => isCaughtInRange(best, range));
+  const markedBests = periodBests.length < personalBests.length ? periodBests : [];
 
   return (
     <>
@@ -36,7 +38,7 @@ export function PersonalBestList({ personalBests, range }: PersonalBestListProps
             title={formatSpecies(best.species)}
             subtitle={formatDate(best.at, 'dayWithYear', best.utcOffsetMinutes)}
             footnote={
-              isCaughtInRange(best, range) ? t('analytics.personalBests.setInPeriod') : undefined
+              markedBests.includes(best) ? t('analytics.personalBests.setInPeriod') : undefined
             }
             value={formatWeight(best.weightKg)}
             hasChevron

@@ -5,6 +5,7 @@ import { colors } from '../../constants/theme';
 import { TOP_COUNT, type SpeciesTotals } from '../../domain/analytics/report';
 import { useCollapsedList } from '../../hooks/useCollapsedList';
 import { useFormatter } from '../../hooks/useFormatter';
+import { joinParts } from '../../i18n/formats/joinParts';
 import { RankedBar } from './RankedBar';
 import { ReportCard } from './ReportCard';
 
@@ -15,9 +16,11 @@ export function SpeciesCard({
   speciesTotals: readonly SpeciesTotals[];
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber, formatSpecies, formatTotalWeight, formatWeight } = useFormatter();
+  const { formatNumber, formatPercent, formatSpecies, formatTotalWeight, formatWeight } =
+    useFormatter();
   const { visibleItems, toggleAction } = useCollapsedList(speciesTotals, TOP_COUNT);
   const totalCatchCount = sum(speciesTotals, ({ catchCount }) => catchCount);
+  const getShare = ({ catchCount }: SpeciesTotals): number => catchCount / totalCatchCount;
 
   function describeWeights({ catchCount, totalWeightKg, bestWeightKg }: SpeciesTotals): string {
     const best = formatWeight(bestWeightKg);
@@ -33,8 +36,8 @@ export function SpeciesCard({
           label={formatSpecies(totals.species)}
           value={formatNumber(totals.catchCount)}
           spokenValue={t('common.fishCount', { count: totals.catchCount })}
-          caption={describeWeights(totals)}
-          progress={totals.catchCount / totalCatchCount}
+          caption={joinParts(formatPercent(getShare(totals)), describeWeights(totals))}
+          progress={getShare(totals)}
           color={rankIndex === 0 ? colors.accent : colors.fair}
         />
       ))}

@@ -41,7 +41,7 @@ export function compareWithNoStick(ranking: readonly StickMixTotals[]): StickMix
     }));
   const bestMix = rates.find(({ stickMix }) => stickMix !== null);
   const baselineRate = rates.find(({ stickMix }) => stickMix === null)?.rate ?? 0;
-  if (!bestMix?.stickMix) return { result: 'inconclusive' };
+  if (!bestMix?.stickMix || rates.length < 2) return { result: 'inconclusive' };
 
   const { stickMix, rate } = bestMix;
   if (baselineRate === 0)

@@ -1,6 +1,6 @@
 export const analytics = {
   emptyTitle: 'Log a session to see analytics',
-  emptyMessage: 'Bankstick times every cast, so it can show you which hours and setups catch fish.',
+  emptyMessage: 'Every cast is timed, so you’ll see which hours and setups catch fish.',
   showAll: 'Show all',
   showFewer: 'Show fewer',
   /** `tally` is `common.fishCount` or `common.biteCount`. */
@@ -26,7 +26,7 @@ export const analytics = {
     title: 'No sessions in this period',
     nearestMessage: 'The nearest one was on {{date}}.',
     showPeriod: 'Show {{period}}',
-    noMatchMessage: 'None of your sessions has this spot and fishing type.',
+    noMatchMessage: 'Try another spot or fishing type.',
   },
   totals: {
     sessions_one: 'session',
