@@ -69,20 +69,18 @@ function recomputeHours({ bites, clippedCasts }: SelectedRecords) {
 function recomputeSetups({ clippedCasts, catches }: SelectedRecords, castsById: CastsById) {
   const catchCasts = catches.flatMap(({ castId }) => castsById.get(castId) ?? []);
   const catchCounts = rollup(catchCasts, (casts) => casts.length, createSetupKey);
-  return groups(clippedCasts, ({ cast }) => createSetupKey(cast))
-    .map(([setupKey, setupCasts]) => {
-      const { cast } = greatest(setupCasts, ({ cast }) => cast.startedAt) ?? setupCasts[0];
-      const durationMs = sum(setupCasts, ({ localStart, localEnd }) => localEnd - localStart);
-      return {
-        rig: cast.rig,
-        hookBait: cast.hookBait,
-        stickMix: cast.stickMix,
-        rodHours: durationMs / HOUR_MS,
-        lastUsedAt: cast.startedAt,
-        catchCount: catchCounts.get(setupKey) ?? 0,
-      };
-    })
-    .filter(({ rodHours }) => rodHours > 0);
+  return groups(clippedCasts, ({ cast }) => createSetupKey(cast)).map(([setupKey, setupCasts]) => {
+    const { cast } = greatest(setupCasts, ({ cast }) => cast.startedAt) ?? setupCasts[0];
+    const durationMs = sum(setupCasts, ({ localStart, localEnd }) => localEnd - localStart);
+    return {
+      rig: cast.rig,
+      hookBait: cast.hookBait,
+      stickMix: cast.stickMix,
+      rodHours: durationMs / HOUR_MS,
+      lastUsedAt: cast.startedAt,
+      catchCount: catchCounts.get(setupKey) ?? 0,
+    };
+  });
 }
 
 function recomputeBiteDelays({ bites }: SelectedRecords, castsById: CastsById) {
