@@ -22,9 +22,11 @@ async function openCatchRow(page: Page) {
   return page.getByRole('button', { name: /Common carp · 12.4 kg Left/ });
 }
 
-test.beforeEach(({ apiUrl, credentials }) =>
-  pushTestRecords(apiUrl, credentials, { ...buildRunningSession(), bite: [], catch: [] }),
-);
+test.beforeEach(async ({ apiUrl, credentials }) => {
+  const { spot, session, rod: rods } = buildRunningSession();
+  const rod = rods.filter(({ name }) => name === 'Left');
+  await pushTestRecords(apiUrl, credentials, { spot, session, rod });
+});
 
 test('acceptance 4: a bite and a catch with a photo appear in the timeline with a weather row', async ({
   signedInPage: page,
