@@ -31,6 +31,12 @@ describe('Home', () => {
     },
   );
 
+  it('stays open at a later launch with no entitlement', async () => {
+    await launchWithSubscription('none', '/');
+
+    expect(screen).toHavePathname('/');
+  });
+
   it('shows an expiry that happened while the app was in the background', async () => {
     const { billing, deviceStatus } = await launchWithSubscription('active', '/');
     await billing.setSubscription('expired');

@@ -47,7 +47,7 @@ export function Paywall({ entitlement }: { entitlement: Entitlement | null }): R
         </>
       }
     >
-      <View style={styles.offer}>
+      <View style={isTallWindow ? styles.tallOffer : styles.offer}>
         {isTallWindow && <BrandMark size={sizes.thumbnail} />}
         <PaywallHeadline
           entitlement={entitlement}
@@ -66,5 +66,6 @@ export function Paywall({ entitlement }: { entitlement: Entitlement | null }): R
 }
 
 const styles = StyleSheet.create({
-  offer: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  offer: { gap: spacing.lg },
+  tallOffer: { gap: spacing.xl, paddingBottom: spacing.md },
 });

@@ -50,7 +50,7 @@ export const billing = {
     failed: 'The store didn’t confirm that. Try again, or tap Restore if you have already paid.',
   },
   plansFailedTitle: 'The plans didn’t load',
-  plansFailedMessage: 'The store didn’t answer. Check your connection and try again.',
+  plansFailedMessage: 'Check your connection and try again.',
   unavailableTitle: 'The store isn’t available',
   unavailableMessage:
     'Plans can’t be bought on this device. You can still read and export your log.',
