@@ -1,16 +1,30 @@
 import { listCatchExportRows, type CatchExportRow } from '../../db/export/catchRows';
-import type { DistanceUnit } from '../../domain/records';
+import type { DistanceUnit, FishingType } from '../../domain/records';
 import { getDisplayDistance } from '../../domain/units';
-import { convertWeight, type CsvTable } from './csvTable';
+import type { Formatter } from '../../i18n/formatter';
+import { convertWeight, type CsvColumn, type CsvTable } from './csvTable';
+import { memoizeFormat } from './memoizeFormat';
 
 export const CATCH_TABLE: CsvTable<CatchExportRow> = {
   name: 'catches',
   listRows: listCatchExportRows,
-  listColumns: ({ t, formatSpecies, unitWeight, unitDistance }) => [
+  listColumns,
+};
+
+function listColumns({
+  t,
+  formatSpecies,
+  unitWeight,
+  unitDistance,
+}: Formatter): CsvColumn<CatchExportRow>[] {
+  const getSpeciesLabel = memoizeFormat(formatSpecies);
+  const getFishingTypeLabel = memoizeFormat((type: FishingType) => t(`fishingTypes.${type}`));
+
+  return [
     { name: 'date', getValue: (row) => row.localDate },
     { name: 'time', getValue: (row) => row.localTime },
     { name: 'utcOffset', getValue: (row) => row.utcOffsetMinutes / 60 },
-    { name: 'species', getValue: (row) => formatSpecies(row.species) },
+    { name: 'species', getValue: (row) => getSpeciesLabel(row.species) },
     {
       name: 'weight',
       unit: unitWeight,
@@ -19,7 +33,7 @@ export const CATCH_TABLE: CsvTable<CatchExportRow> = {
     { name: 'length', getValue: (row) => row.lengthCm },
     { name: 'spot', getValue: (row) => row.spotName },
     { name: 'sector', getValue: (row) => row.sector },
-    { name: 'fishingType', getValue: (row) => t(`fishingTypes.${row.fishingType}`) },
+    { name: 'fishingType', getValue: (row) => getFishingTypeLabel(row.fishingType) },
     { name: 'rod', getValue: (row) => row.rodName },
     { name: 'rig', getValue: (row) => row.rig },
     { name: 'hookBait', getValue: (row) => row.hookBait },
@@ -34,8 +48,8 @@ export const CATCH_TABLE: CsvTable<CatchExportRow> = {
     { name: 'pressure', getValue: (row) => row.pressureHpa },
     { name: 'weatherSource', getValue: (row) => row.credit },
     { name: 'note', getValue: (row) => row.note },
-  ],
-};
+  ];
+}
 
 function getDistance(
   { distance, distanceUnit }: CatchExportRow,

@@ -1,12 +1,23 @@
-import moment from 'moment';
 import { listSessionExportRows, type SessionExportRow } from '../../db/export/sessionRows';
+import type { FishingType } from '../../domain/records';
 import { getLocalUtcOffsetMinutes } from '../../domain/sessionTimes';
-import { convertWeight, roundToDecimals, type CsvTable } from './csvTable';
+import { MINUTE_MS } from '../../domain/time';
+import type { Formatter } from '../../i18n/formatter';
+import { convertWeight, roundToDecimals, type CsvColumn, type CsvTable } from './csvTable';
+import { memoizeFormat } from './memoizeFormat';
 
 export const SESSION_TABLE: CsvTable<SessionExportRow> = {
   name: 'sessions',
   listRows: listSessionExportRows,
-  listColumns: ({ t, unitWeight }) => [
+  listColumns,
+};
+
+function listColumns({ t, unitWeight }: Formatter): CsvColumn<SessionExportRow>[] {
+  const getFishingTypeLabel = memoizeFormat((type: FishingType) => t(`fishingTypes.${type}`));
+  const yesLabel = t('csvExport.yes');
+  const noLabel = t('csvExport.no');
+
+  return [
     { name: 'start', getValue: (row) => formatLocalTime(row.startedAt, row.utcOffsetMinutes) },
     { name: 'end', getValue: formatEndTime },
     { name: 'utcOffset', getValue: (row) => row.utcOffsetMinutes / 60 },
@@ -15,8 +26,8 @@ export const SESSION_TABLE: CsvTable<SessionExportRow> = {
     { name: 'sector', getValue: (row) => row.sector },
     { name: 'latitude', getValue: ({ lat }) => (lat === null ? null : roundToDecimals(lat, 5)) },
     { name: 'longitude', getValue: ({ lon }) => (lon === null ? null : roundToDecimals(lon, 5)) },
-    { name: 'fishingType', getValue: (row) => t(`fishingTypes.${row.fishingType}`) },
-    { name: 'overnight', getValue: (row) => t(row.overnight ? 'csvExport.yes' : 'csvExport.no') },
+    { name: 'fishingType', getValue: (row) => getFishingTypeLabel(row.fishingType) },
+    { name: 'overnight', getValue: (row) => (row.overnight ? yesLabel : noLabel) },
     { name: 'rating', getValue: (row) => row.rating },
     { name: 'rodCount', getValue: (row) => row.rodCount },
     { name: 'rodHours', getValue: (row) => roundToDecimals(row.rodHours, 2) },
@@ -33,8 +44,8 @@ export const SESSION_TABLE: CsvTable<SessionExportRow> = {
       getValue: ({ bestWeightKg }) =>
         bestWeightKg === null ? null : convertWeight(bestWeightKg, unitWeight),
     },
-  ],
-};
+  ];
+}
 
 /** The clocks can change during an overnight session, so its end has an offset of its own. */
 function formatEndTime(row: SessionExportRow): string | null {
@@ -44,5 +55,5 @@ function formatEndTime(row: SessionExportRow): string | null {
 
 /** "2026-10-09 06:00", which a spreadsheet reads as a date in every locale. */
 function formatLocalTime(at: number, utcOffsetMinutes: number): string {
-  return moment(at).utcOffset(utcOffsetMinutes).format('YYYY-MM-DD HH:mm');
+  return new Date(at + utcOffsetMinutes * MINUTE_MS).toISOString().slice(0, 16).replace('T', ' ');
 }
