@@ -92,6 +92,17 @@ describe('species', () => {
     expect(await listCatches()).toMatchObject([{ species: 'Ghost carp' }]);
   });
 
+  it('selects the listed species whose name is submitted', async () => {
+    await openCatchEntry();
+
+    await pressButton('All species');
+    await typeText(/^Search/, 'zander');
+    fireEvent(screen.getByLabelText(/^Search/), 'submitEditing');
+    await advanceTime(0);
+
+    expect(screen.getByRole('radio', { name: 'Zander' })).toBeChecked();
+  });
+
   it('does not offer the name of a listed species as free text', async () => {
     await openCatchEntry();
 

@@ -53,6 +53,7 @@ export function SpeciesSheet({
           autoCorrect={false}
           returnKeyType="search"
           onChangeText={setSearchText}
+          onSubmitEditing={isListed ? () => onSelect(typedSpecies) : undefined}
         />
       }
     >

@@ -35,7 +35,7 @@ export function SessionDetailView({ detail }: { detail: SessionDetail }): ReactE
   return (
     <ScreenContainer edges={['bottom']} isScrollable={false} isPadded={false}>
       <HeroHeader
-        title={session.title ?? formatSpotLabel(summary)}
+        title={session.title ?? formatSpotLabel({ ...summary, sector: null })}
         subtitle={formatDate(session.startedAt, 'dayWithYear', session.utcOffsetMinutes)}
         isCollapsed={hero.isCollapsed}
         hasShade={photos.length > 0}
