@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ROD_COLOURS } from '../src/constants/rodColours';
 import { getRecord } from '../src/db/records';
 import type { CatchInput } from '../src/domain/catchForm';
-import type { Catch, Session, WeatherSnapshot } from '../src/domain/records';
+import type { Session } from '../src/domain/records';
 import { DAY_MS, HOUR_MS } from '../src/domain/time';
 import type { AccountContext } from '../src/lib/account/accountContext';
 import { addBite, type BiteInput } from '../src/lib/catches/biteChanges';
@@ -73,21 +73,4 @@ export async function insertBite(
   const input = { at: SESSION_START + HOUR_MS, outcome: null, ...overrides };
   await addBite(context, { biteId, input });
   return getRecord(context.database, 'bite', biteId);
-}
-
-export function buildCatchSnapshot({
-  id,
-  sessionId,
-  at,
-  weatherSnapshotId,
-}: Catch): WeatherSnapshot {
-  const readings = {
-    tempC: 14,
-    windKph: 12,
-    windDirDeg: 230,
-    cloudPct: 60,
-    precipMm: 0.2,
-    pressureHpa: 1009,
-  };
-  return { ...readings, id: weatherSnapshotId, sessionId, catchId: id, at, credit: null };
 }

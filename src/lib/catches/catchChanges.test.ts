@@ -1,7 +1,6 @@
 import { buildEntitlement } from '../../../test/builders';
 import {
   buildCatchInput,
-  buildCatchSnapshot,
   insertBite,
   insertCatch,
   insertEndedSession,
@@ -12,6 +11,7 @@ import {
 import { createRunningSession } from '../../../test/createRunningSession';
 import { createTestContext } from '../../../test/createTestContext';
 import { insertRecords } from '../../../test/logFixtures';
+import { buildSnapshot } from '../../../test/weather/catchFixtures';
 import { writeEntitlement } from '../../db/entitlement';
 import { findRecord } from '../../db/records';
 import { listSessionBites } from '../../db/tables/bites';
@@ -229,7 +229,7 @@ describe('deleteCatch', () => {
 
   it('deletes the weather snapshot', async () => {
     const { context, original } = await setUpCatch();
-    const snapshot = buildCatchSnapshot(original);
+    const snapshot = buildSnapshot(original);
     await insertRecords(context, { weatherSnapshot: [snapshot] });
 
     await deleteCatch(context, original.id);

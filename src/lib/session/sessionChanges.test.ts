@@ -1,13 +1,9 @@
 import { buildEntitlement, buildMarker } from '../../../test/builders';
-import {
-  buildCatchSnapshot,
-  insertCatch,
-  insertEndedSession,
-  SESSION_END,
-} from '../../../test/catchFixtures';
+import { insertCatch, insertEndedSession, SESSION_END } from '../../../test/catchFixtures';
 import { createRunningSession } from '../../../test/createRunningSession';
 import { createTestContext } from '../../../test/createTestContext';
 import { insertRecords } from '../../../test/logFixtures';
+import { buildSnapshot } from '../../../test/weather/catchFixtures';
 import { listCountedCasts } from '../../db/countedCasts';
 import { writeEntitlement } from '../../db/entitlement';
 import { TOMBSTONE_VERSION } from '../../domain/records';
@@ -23,7 +19,7 @@ async function setUpSession() {
   const catchRecord = await insertCatch(context, { rodId: leftRod.id, photoIds: ['photo-1'] });
   await insertRecords(context, {
     marker: [buildMarker({ sessionId: session.id })],
-    weatherSnapshot: [buildCatchSnapshot(catchRecord)],
+    weatherSnapshot: [buildSnapshot(catchRecord)],
   });
   return { context, sessionId: session.id, catchRecord };
 }
