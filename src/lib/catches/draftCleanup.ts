@@ -13,7 +13,7 @@ export async function discardCatchDraft(context: AccountContext, draft: CatchDra
 }
 
 /** Discards each draft whose rod, session, bite or catch has been deleted. */
-export async function discardOrphanedCatchDrafts(context: AccountContext): Promise<void> {
+async function discardOrphanedCatchDrafts(context: AccountContext): Promise<void> {
   for (const draft of await listCatchDrafts(context.database)) {
     const target = await findRecord(context.database, draft.target.type, draft.target.id);
     if (target === null) await discardCatchDraft(context, draft);
