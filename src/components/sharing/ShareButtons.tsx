@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { DEFAULT_SHARE_OPTIONS, type ShareOptions } from '../../domain/shareOptions';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useShareCard } from '../../hooks/useSharing';
+import { useShareCard, useShareOptions } from '../../hooks/useSharing';
 import type { Formatter } from '../../i18n/formatter';
 import { redactCard, type ShareCard } from '../../lib/sharing/shareCard';
 import { IconButton } from '../common/IconButton';
@@ -26,6 +26,7 @@ export function ShareButtons<Subject>({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { mutate: shareCard } = useShareCard();
+  const optionsQuery = useShareOptions();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const [pendingCard, setPendingCard] = useState<ShareCard | null>(null);
   const isSharing = pendingCard !== null;
@@ -52,9 +53,10 @@ export function ShareButtons<Subject>({
         isDisabled={isSharing}
         onPress={() => setIsPreviewOpen(true)}
       />
-      {isPreviewOpen && (
+      {isPreviewOpen && !optionsQuery.isPending && (
         <SharePreviewSheet
           card={buildCard(subject, formatter)}
+          initialOptions={optionsQuery.data ?? DEFAULT_SHARE_OPTIONS}
           isSharing={isSharing}
           onShare={startSharing}
           onClose={() => setIsPreviewOpen(false)}

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { DEFAULT_SHARE_OPTIONS, type ShareOptions } from '../../domain/shareOptions';
-import { useSaveShareOptions, useShareOptions } from '../../hooks/useSharing';
+import type { ShareOptions } from '../../domain/shareOptions';
+import { useSaveShareOptions } from '../../hooks/useSharing';
 import { formatCaption, redactCard, type ShareCard } from '../../lib/sharing/shareCard';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
@@ -19,6 +19,7 @@ const PREVIEW_WIDTH_FRACTION = 0.36;
 interface SharePreviewSheetProps {
   /** Not yet redacted. */
   card: ShareCard;
+  initialOptions: ShareOptions;
   isSharing: boolean;
   onShare: (options: ShareOptions) => void;
   onClose: () => void;
@@ -26,22 +27,21 @@ interface SharePreviewSheetProps {
 
 export function SharePreviewSheet({
   card,
+  initialOptions,
   isSharing,
   onShare,
   onClose,
 }: SharePreviewSheetProps): ReactElement {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
-  const { data: savedOptions = DEFAULT_SHARE_OPTIONS } = useShareOptions();
   const { mutate: saveOptions } = useSaveShareOptions();
-  const [editedOptions, setEditedOptions] = useState<ShareOptions | null>(null);
-  const options = editedOptions ?? savedOptions;
+  const [options, setOptions] = useState(initialOptions);
   const redactedCard = redactCard(card, options);
   const caption = formatCaption(redactedCard, t);
 
   function changeOptions(changes: Partial<ShareOptions>): void {
     const changedOptions = { ...options, ...changes };
-    setEditedOptions(changedOptions);
+    setOptions(changedOptions);
     saveOptions(changedOptions);
   }
 
