@@ -47,9 +47,7 @@ export function BiteHoursCard({ hours }: { hours: readonly BiteSample[] }): Reac
   const describedHours = selectedSample
     ? { ...selectedSample, startHour: selectedHour, endHour: selectedHour + 1 }
     : bestHours;
-  const description = describedHours ? describeHours(describedHours, formatter) : '';
-  const rateText =
-    describedHours && metric === 'rate' ? describeRate(describedHours, formatter) : undefined;
+  const description = describedHours ? describeHours(describedHours, metric, formatter) : '';
 
   function selectMetric(nextMetric: BiteMetric): void {
     setMetric(nextMetric);
@@ -57,7 +55,7 @@ export function BiteHoursCard({ hours }: { hours: readonly BiteSample[] }): Reac
   }
 
   return (
-    <ReportCard label={t('analytics.hours.title')} value={rateText} conclusion={conclusion}>
+    <ReportCard label={t('analytics.hours.title')} conclusion={conclusion}>
       <HourBarChart
         bars={createBiteHourBars(hours, metric)}
         summary={conclusion}
@@ -75,22 +73,21 @@ export function BiteHoursCard({ hours }: { hours: readonly BiteSample[] }): Reac
   );
 }
 
-/** "05:00 – 08:00 · 12 bites in 40 rod-hours" */
+/** "05:00 – 08:00 · 12 bites in 40 rod-hours". A rate moves the sample to a second line. */
 function describeHours(
-  { startHour, endHour, biteCount, rodHours }: Omit<HourWindow, 'hourIndexes'>,
+  hourWindow: Omit<HourWindow, 'hourIndexes'>,
+  metric: BiteMetric,
   formatter: Formatter,
 ): string {
   const { t } = formatter;
-  const start = formatHour(startHour, formatter);
-  const end = formatHour(endHour, formatter);
-  return joinParts(
-    t('analytics.hours.span', { start, end }),
-    formatSample(t('common.biteCount', { count: biteCount }), rodHours, formatter),
-  );
-}
+  const { startHour, endHour, biteCount, rodHours } = hourWindow;
+  const span = t('analytics.hours.span', {
+    start: formatHour(startHour, formatter),
+    end: formatHour(endHour, formatter),
+  });
+  const sample = formatSample(t('common.biteCount', { count: biteCount }), rodHours, formatter);
+  if (metric === 'count') return joinParts(span, sample);
 
-/** "0.30 per rod-hour" */
-function describeRate(sample: BiteSample, formatter: Formatter): string {
-  const rate = formatRate(calculateBiteMetric(sample, 'rate'), formatter);
-  return formatter.t('analytics.hours.biteRate', { rate });
+  const rate = formatRate(calculateBiteMetric(hourWindow, metric), formatter);
+  return `${joinParts(span, t('analytics.hours.biteRate', { rate }))}\n${sample}`;
 }
