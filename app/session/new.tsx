@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../src/components/common/AppText';
 import { Button } from '../../src/components/common/Button';
 import { QueryView } from '../../src/components/common/QueryView';
 import { ScreenContainer } from '../../src/components/common/ScreenContainer';
 import { ScreenHeader } from '../../src/components/common/ScreenHeader';
 import { SectorSelector } from '../../src/components/setup/SectorSelector';
 import { SessionDetailFields } from '../../src/components/setup/SessionDetailFields';
-import { SpotSelector } from '../../src/components/setup/SpotSelector';
+import { openNewSpot, SpotSelector } from '../../src/components/setup/SpotSelector';
 import { SuggestionBanner } from '../../src/components/setup/SuggestionBanner';
 import { useNewSessionForm } from '../../src/hooks/useNewSessionForm';
 import { useSetupSources } from '../../src/hooks/useSetupQueries';
@@ -24,18 +23,15 @@ export default function NewSessionScreen(): ReactElement {
     <ScreenContainer
       header={<ScreenHeader title={t('setup.newSession.title')} navigation="close" />}
       footer={
-        <>
-          {spotsQuery.data?.length === 0 && (
-            <AppText variant="caption" align="center">
-              {t('setup.newSession.spotRequired')}
-            </AppText>
-          )}
+        spotsQuery.data?.length === 0 ? (
+          <Button label={t('setup.newSession.addFirstSpot')} icon="add" onPress={openNewSpot} />
+        ) : (
           <Button
             label={t('setup.newSession.submit')}
             isDisabled={spot === undefined || titleError !== undefined}
             onPress={submitForm}
           />
-        </>
+        )
       }
     >
       <QueryView query={spotsQuery}>
@@ -53,8 +49,8 @@ export default function NewSessionScreen(): ReactElement {
                 onChange={(name) => selectLocation(spot.id, name)}
               />
             )}
-            <SessionDetailFields fields={fields} titleError={titleError} onChange={changeFields} />
             {spot && <SuggestionBanner spotId={spot.id} onApply={submitForm} />}
+            <SessionDetailFields fields={fields} titleError={titleError} onChange={changeFields} />
           </>
         )}
       </QueryView>

@@ -57,11 +57,7 @@ export default function RodSetupScreen(): ReactElement {
         />
       }
       footer={
-        <RodSetupFooter
-          draft={draft}
-          hasDefaultSetup={hasDefaultSetup}
-          hasRunningSession={hasRunningSession}
-        />
+        <RodSetupFooter hasDefaultSetup={hasDefaultSetup} hasRunningSession={hasRunningSession} />
       }
     >
       <RodSetupNotices draft={draft} hasRunningSession={hasRunningSession} />

@@ -3,7 +3,7 @@ import { deleteSessionDraft } from '../db/sessionDraft';
 import type { SetupPlan } from '../domain/records';
 import type { SessionDraft } from '../domain/sessionDraft';
 import { saveDefaultSetup } from '../lib/setup/defaultSetup';
-import { changeSessionDraft } from '../lib/setup/sessionDrafts';
+import { changeSessionDraft, getSessionDraft } from '../lib/setup/sessionDrafts';
 import { LOG_QUERY_KEY } from './queryClient';
 import { useAccountContext } from './useAccount';
 import { useErrorHandler } from './useErrorHandler';
@@ -17,11 +17,21 @@ export function useChangeDraft(): UseMutationResult<SessionDraft, Error, DraftCh
   const context = useAccountContext();
   const queryClient = useQueryClient();
   const handleError = useErrorHandler();
-  return useMutation({
+  return useMutation<SessionDraft, Error, DraftChange>({
     mutationFn: (change) => changeSessionDraft(context, change),
     // `useLogMutation` would also recalculate the suggestion, from every cast made at the spot.
     onSuccess: () =>
       void queryClient.invalidateQueries({ queryKey: [LOG_QUERY_KEY, SETUP_SOURCES_KEY] }),
+    onError: handleError,
+  });
+}
+
+/** Reads the draft after every queued change. The rendered draft can be older than that. */
+export function useLatestDraft(): UseMutationResult<SessionDraft, Error, void> {
+  const { database } = useAccountContext();
+  const handleError = useErrorHandler();
+  return useMutation<SessionDraft>({
+    mutationFn: () => getSessionDraft(database),
     onError: handleError,
   });
 }

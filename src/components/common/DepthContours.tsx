@@ -9,7 +9,7 @@ const MAX_RING_COUNT = 16;
 const POINTS_PER_RING = 48;
 const INNER_RADIUS = 38;
 const RING_SPACING = 20;
-const INNER_RING_OPACITY = 0.5;
+const INNER_RING_OPACITY = 0.65;
 
 /** Sums sine waves whose phase drifts with `ringIndex`, so rings differ but never cross. */
 function getRingRadius(ringIndex: number, angle: number): number {

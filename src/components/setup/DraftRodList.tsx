@@ -8,7 +8,6 @@ import { useChangeDraft, type DraftChange } from '../../hooks/useDraftMutations'
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRodDefaults } from '../../hooks/useRodDefaults';
 import { useSetupSuggestion } from '../../hooks/useSetupQueries';
-import { joinParts } from '../../i18n/formats/joinParts';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { RodDot } from '../common/RodDot';
@@ -25,14 +24,11 @@ export function DraftRodList({ draft }: { draft: SessionDraft }): ReactElement {
   const [editedSlotIndex, setEditedSlotIndex] = useState<number | null>(null);
   const appliedSlots = (draft.rodsBeforeSuggestion && suggestion?.slots) ?? [];
 
-  function describeRod(rod: RodPlan): string {
-    const hasTackle = rod.rig !== '' || rod.hookBait !== '';
-    const marker = draft.markers.find(({ id }) => id === rod.markerId);
-    return joinParts(
-      formatter.formatSetup(rod),
-      marker?.label,
-      !hasTackle && t('setup.rods.tackleHint'),
-    );
+  function getFootnote(rod: RodPlan, slotIndex: number): string | undefined {
+    const appliedSlot = appliedSlots.at(slotIndex);
+    if (appliedSlot) return formatEvidence(appliedSlot, formatter);
+    if (rod.rig === '' && rod.hookBait === '') return t('setup.rods.tackleHint');
+    return draft.markers.find(({ id }) => id === rod.markerId)?.label;
   }
 
   return (
@@ -46,21 +42,18 @@ export function DraftRodList({ draft }: { draft: SessionDraft }): ReactElement {
         }}
       />
       <ListCard>
-        {draft.rods.map((rod, slotIndex) => {
-          const appliedSlot = appliedSlots.at(slotIndex);
-          return (
-            <ListRow
-              key={rod.colour}
-              leading={<RodDot color={rod.colour} />}
-              title={rod.name}
-              subtitle={describeRod(rod)}
-              footnote={appliedSlot && formatEvidence(appliedSlot, formatter)}
-              value={t('formats.minutes', { minutes: rod.timerMinutes })}
-              hasChevron
-              onPress={() => setEditedSlotIndex(slotIndex)}
-            />
-          );
-        })}
+        {draft.rods.map((rod, slotIndex) => (
+          <ListRow
+            key={rod.colour}
+            leading={<RodDot color={rod.colour} />}
+            title={rod.name}
+            subtitle={formatter.formatSetup(rod)}
+            footnote={getFootnote(rod, slotIndex)}
+            value={t('formats.minutes', { minutes: rod.timerMinutes })}
+            hasChevron
+            onPress={() => setEditedSlotIndex(slotIndex)}
+          />
+        ))}
       </ListCard>
       {editedSlotIndex !== null && (
         <DraftRodEditor

@@ -1,32 +1,37 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SessionDraft } from '../../domain/sessionDraft';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import { useSaveDefaultSetup } from '../../hooks/useDraftMutations';
+import { useLatestDraft, useSaveDefaultSetup } from '../../hooks/useDraftMutations';
 import { useStartSession } from '../../hooks/useStartSession';
 import { useToast } from '../../hooks/useToast';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 
 interface RodSetupFooterProps {
-  draft: SessionDraft;
   hasDefaultSetup: boolean;
   hasRunningSession: boolean;
 }
 
 export function RodSetupFooter({
-  draft,
   hasDefaultSetup,
   hasRunningSession,
 }: RodSetupFooterProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
+  const draftMutation = useLatestDraft();
   const saveDefaultMutation = useSaveDefaultSetup();
   const startMutation = useStartSession();
 
+  function startSession(): void {
+    draftMutation.mutate(undefined, { onSuccess: (draft) => startMutation.mutate(draft) });
+  }
+
   function saveDefault(): void {
-    saveDefaultMutation.mutate(draft, { onSuccess: () => showToast(t('setup.rods.defaultSaved')) });
+    const onSuccess = (): void => showToast(t('setup.rods.defaultSaved'));
+    draftMutation.mutate(undefined, {
+      onSuccess: (draft) => saveDefaultMutation.mutate(draft, { onSuccess }),
+    });
   }
 
   function confirmDefaultReplacement(): void {
@@ -51,7 +56,7 @@ export function RodSetupFooter({
         icon="play"
         isBusy={startMutation.isPending || startMutation.isSuccess}
         isDisabled={hasRunningSession}
-        onPress={() => startMutation.mutate(draft)}
+        onPress={startSession}
       />
     </ButtonRow>
   );

@@ -16,18 +16,29 @@ interface SpotSelectorProps {
   onChange: (spotId: string) => void;
 }
 
-const MAX_LISTED_SPOT_COUNT = 3;
+const MAX_SPOT_ROW_COUNT = 3;
+
+export function openNewSpot(): void {
+  router.navigate('/spot/new?returnTo=session');
+}
+
+/** When `spots` do not all fit, the last row is left for the button that opens the sheet. */
+function listVisibleSpots(
+  spots: readonly SpotSummary[],
+  selectedSpot: SpotSummary | undefined,
+): readonly SpotSummary[] {
+  if (spots.length <= MAX_SPOT_ROW_COUNT) return spots;
+  const firstSpots = spots.slice(0, MAX_SPOT_ROW_COUNT - 1);
+  if (selectedSpot === undefined || firstSpots.includes(selectedSpot)) return firstSpots;
+  return [...firstSpots.slice(0, -1), selectedSpot];
+}
 
 /** Lists the first few `spots`, always with the selected one. A sheet holds them all. */
 export function SpotSelector({ spots, selectedSpot, onChange }: SpotSelectorProps): ReactElement {
   const { t } = useTranslation();
   const hasMap = useHasMap();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const firstSpots = spots.slice(0, MAX_LISTED_SPOT_COUNT);
-  const listedSpots =
-    selectedSpot && !firstSpots.includes(selectedSpot)
-      ? [...firstSpots.slice(0, -1), selectedSpot]
-      : firstSpots;
+  const listedSpots = listVisibleSpots(spots, selectedSpot);
 
   function selectSpot(spot: SpotSummary): void {
     setIsSheetOpen(false);
@@ -70,7 +81,7 @@ export function SpotSelector({ spots, selectedSpot, onChange }: SpotSelectorProp
           icon="locate-outline"
           title={t('setup.newSession.newSpot')}
           subtitle={t('setup.newSession.newSpotHint')}
-          onPress={() => router.navigate('/spot/new?returnTo=session')}
+          onPress={openNewSpot}
         />
       </ListCard>
       {isSheetOpen && (

@@ -62,15 +62,19 @@ export function saveSessionDraft(
   });
 }
 
+export async function getSessionDraft(executor: SqlExecutor): Promise<SessionDraft> {
+  const draft = await readSessionDraft(executor);
+  if (draft === null) throw new RuleError('recordNotFound', 'No session draft is stored');
+  return draft;
+}
+
 export function changeSessionDraft(
   context: AccountContext,
   applyChange: (draft: SessionDraft) => SessionDraft,
 ): Promise<SessionDraft> {
-  return storeDraft(context, async (transaction) => {
-    const draft = await readSessionDraft(transaction);
-    if (draft === null) throw new RuleError('recordNotFound', 'No session draft is stored');
-    return applyChange(draft);
-  });
+  return storeDraft(context, async (transaction) =>
+    applyChange(await getSessionDraft(transaction)),
+  );
 }
 
 /** Replaces the draft with a copy of a session, apart from its title. */

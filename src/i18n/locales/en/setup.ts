@@ -20,7 +20,7 @@ export const setup = {
     replaceTitle: 'Replace your setup in progress?',
     replaceMessage: 'You set up rods for a session that you haven’t started.',
     missingTitle: 'No setup in progress',
-    missingMessage: 'Pick a spot first, then set up your rods.',
+    missingMessage: 'Pick a spot, then set up your rods.',
   },
   newSession: {
     title: 'New session',
@@ -29,7 +29,7 @@ export const setup = {
     allSpots: 'All spots',
     newSpot: 'New spot here',
     newSpotHint: 'Use your location, or place it on the map',
-    spotRequired: 'Add the spot where you’re fishing to go on.',
+    addFirstSpot: 'Add your first spot',
     sector: 'Sector',
     addSector: 'Add sector',
     noSectors: 'Name your peg or swim to compare it with others later.',
