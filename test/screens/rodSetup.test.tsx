@@ -1,0 +1,201 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { ROD_COLOURS } from '../../src/constants/rodColours';
+import { readSessionDraft, writeSessionDraft } from '../../src/db/sessionDraft';
+import type { SessionDraft } from '../../src/domain/sessionDraft';
+import { listLiveSessions } from '../../src/lib/session/liveSessions';
+import { findDefaultSetup } from '../../src/lib/setup/defaultSetup';
+import { buildMarker, buildRodPlan, buildSession, buildSessionDraft, buildSpot } from '../builders';
+import { advanceTime, createTestApp, killApp } from '../createTestApp';
+import { insertRecords } from '../logFixtures';
+import { pressButton, pressRadio } from '../screenActions';
+import { insertPastSession } from '../setupFixtures';
+
+const spot = buildSpot();
+
+async function createAppWithDraft(draft: Partial<SessionDraft> = {}) {
+  const app = await createTestApp();
+  await insertRecords(app.context, { spot: [spot] });
+  await writeSessionDraft(app.context.database, buildSessionDraft({ spotId: spot.id, ...draft }));
+  return { ...app, readDraft: () => readSessionDraft(app.context.database) };
+}
+
+async function openRodSetup(draft: Partial<SessionDraft> = {}) {
+  const app = await createAppWithDraft(draft);
+  await app.launchApp('/session/setup');
+  return app;
+}
+
+async function openRodEditor(draft: Partial<SessionDraft> = {}) {
+  const app = await openRodSetup(draft);
+  await pressButton(/Left/);
+  return app;
+}
+
+it('resumes the draft from Home after an app kill', async () => {
+  const { launchApp } = await openRodSetup();
+  await pressButton('Add rod');
+  await killApp();
+
+  await launchApp();
+  await pressButton('Continue');
+
+  expect(screen.getByRole('button', { name: /Rod 2/ })).toBeOnTheScreen();
+});
+
+it('starts with a rod that was added but has not been rendered yet', async () => {
+  const { context } = await openRodSetup();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Add rod' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Start' }));
+  await advanceTime(0);
+
+  const [liveSession] = await listLiveSessions(context);
+  expect(liveSession.rods).toHaveLength(2);
+});
+
+it('shows no error after a double tap on Start', async () => {
+  const { services } = await openRodSetup();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Start' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Start' }));
+  await advanceTime(0);
+
+  expect(services.dialogs.alerts).toEqual([]);
+});
+
+it('disables Start while another session is running', async () => {
+  const { context, launchApp } = await createAppWithDraft();
+  await insertRecords(context, { session: [buildSession({ state: 'running', endedAt: null })] });
+
+  await launchApp('/session/setup');
+
+  expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+});
+
+it('disables Add rod at six rods', async () => {
+  const colours = Object.values(ROD_COLOURS).slice(0, 6);
+
+  await openRodSetup({ rods: colours.map((colour) => buildRodPlan({ colour })) });
+
+  expect(screen.getByRole('button', { name: 'Add rod' })).toBeDisabled();
+});
+
+it('saves the rods as the default setup', async () => {
+  const { context } = await openRodSetup();
+
+  await pressButton('Save as default');
+
+  expect((await findDefaultSetup(context.database))?.rods).toEqual([buildRodPlan()]);
+});
+
+it('deletes the draft when it is discarded', async () => {
+  const { readDraft } = await openRodSetup();
+
+  await pressButton('Discard this setup');
+
+  expect(await readDraft()).toBeNull();
+});
+
+describe('the rod editor', () => {
+  it('fills a field from a quick pick', async () => {
+    const { readDraft } = await openRodEditor();
+
+    await pressRadio('Chod');
+    await pressButton('Save');
+
+    expect((await readDraft())?.rods).toMatchObject([{ rig: 'Chod' }]);
+  });
+
+  it('disables the colour of another rod', async () => {
+    await openRodEditor({
+      rods: [buildRodPlan(), buildRodPlan({ name: 'Right', colour: ROD_COLOURS.blue })],
+    });
+
+    expect(screen.getByRole('radio', { name: 'Blue, used by Right' })).toBeDisabled();
+  });
+
+  it('shows an inline error for a timer of 601 minutes', async () => {
+    await openRodEditor();
+
+    fireEvent.changeText(screen.getByLabelText('Timer'), '601');
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter whole minutes from 1 to 600.');
+  });
+
+  it('keeps the value and unit of an unedited distance', async () => {
+    const distance = { distance: 14.5, distanceUnit: 'wraps' } as const;
+    const { readDraft } = await openRodEditor({ rods: [buildRodPlan(distance)] });
+
+    await pressButton('Save');
+
+    expect((await readDraft())?.rods).toMatchObject([distance]);
+  });
+
+  it('applies a unit that is picked after the distance was typed', async () => {
+    const { readDraft } = await openRodEditor();
+
+    fireEvent.changeText(screen.getByLabelText('Distance'), '18');
+    await pressRadio('wraps');
+    await pressButton('Save');
+
+    expect((await readDraft())?.rods).toMatchObject([{ distance: 18, distanceUnit: 'wraps' }]);
+  });
+
+  it('takes the distance of the picked marker', async () => {
+    const marker = buildMarker({ distance: 18, distanceUnit: 'wraps' });
+    const { readDraft } = await openRodEditor({ markers: [marker] });
+
+    await pressRadio('Gravel bar');
+    await pressButton('Save');
+
+    expect((await readDraft())?.rods).toMatchObject([
+      { markerId: marker.id, distance: 18, distanceUnit: 'wraps' },
+    ]);
+  });
+
+  it('keeps typed text when discarding is declined', async () => {
+    const { services } = await openRodEditor();
+    services.dialogs.shouldConfirm = false;
+
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Margin');
+    await advanceTime(0);
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Margin');
+  });
+
+  it('keeps typed text when the write fails', async () => {
+    const { context } = await openRodEditor();
+    await context.database.runScript('PRAGMA query_only = ON');
+
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Margin');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Margin');
+  });
+});
+
+describe('markers', () => {
+  it('adds a marker to the distance chart', async () => {
+    await openRodSetup();
+
+    await pressButton('Add marker');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Silt');
+    fireEvent.changeText(screen.getByLabelText('Distance'), '52,5');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Left at 60 m. Silt at 52.5 m.')).toBeOnTheScreen();
+  });
+
+  it('copies the last markers of the sector', async () => {
+    const { context, launchApp, readDraft } = await createAppWithDraft({ sector: 'Peg 4' });
+    const session = await insertPastSession(context, { spotId: spot.id, sector: 'Peg 4' });
+    await insertRecords(context, { marker: [buildMarker({ sessionId: session.id })] });
+    await launchApp('/session/setup');
+
+    await pressButton('Use markers from last time');
+
+    expect((await readDraft())?.markers).toMatchObject([{ label: 'Gravel bar' }]);
+  });
+});
