@@ -9,6 +9,9 @@ import { AppText } from '../common/AppText';
 import { SkyIcon } from '../weather/SkyIcon';
 import { getActivityTextColor } from './activityColors';
 
+/** Fits seven touch targets between the margins of a 360 pt screen. */
+const DAY_GAP = 3;
+
 interface DaySelectorProps {
   days: readonly DaySummary[];
   selectedDate: string;
@@ -75,7 +78,7 @@ function DayOption({ day, isSelected, onPress }: DayOptionProps): ReactElement {
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  days: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.lg },
+  days: { flexGrow: 1, gap: DAY_GAP, paddingHorizontal: spacing.lg },
   day: {
     flexGrow: 1,
     alignItems: 'center',

@@ -5,6 +5,7 @@ export const forecast = {
   dayDescription: '{{day}}, fish activity up to {{score}}',
   activityAt: 'Fish activity · {{time}}',
   activityNow: 'Fish activity · now',
+  /** Shown in a narrow badge: at most 6 letters. */
   label: { Low: 'Low', Fair: 'Fair', Good: 'Good' },
   labelledScore: '{{label}} {{score}}',
   chartSummary: 'Fish activity by hour. Highest at {{time}}, with a score of {{score}}.',
