@@ -12,6 +12,11 @@ const STORM_READINGS = { tempC: 8, windKph: 48, cloudPct: 100, precipMm: 6.5 };
 /** Scores Fair with or without the dawn or dusk bonus. */
 const STORM_EDGE_READINGS = { tempC: 9, windKph: 31, cloudPct: 95, precipMm: 2.8 };
 
+/** In days from today. Only the dawn or dusk bonus applies, so they have no best window. */
+const COLD_DAY_INDEXES = [2, 3];
+const COLD_DAY_READINGS = { windKph: 4, cloudPct: 10, precipMm: 0 };
+const COLD_DAY_COOLING_C = 10;
+
 /**
  * Readings depend only on the hours since local midnight today, so every position and date has the
  * same week. Tomorrow has Low, Fair and Good hours.
@@ -36,10 +41,14 @@ function generateReadings(hour: number): Readings {
   if (hoursFromStorm === STORM_RADIUS_HOURS + 1) {
     return { ...readings, ...STORM_EDGE_READINGS };
   }
+  if (COLD_DAY_INDEXES.includes(Math.floor(hour / 24))) {
+    const tempC = readings.tempC - COLD_DAY_COOLING_C;
+    return { ...readings, ...COLD_DAY_READINGS, tempC };
+  }
   return readings;
 }
 
-function generateCalmReadings(hour: number): Readings {
+function generateCalmReadings(hour: number): Record<keyof Readings, number> {
   const getCosine = (periodHours: number, peakHour: number): number =>
     Math.cos((2 * Math.PI * (hour - peakHour)) / periodHours);
   const cloudPct = Math.round(40 + 24 * getCosine(12, 6) + 16 * getCosine(90, 30));
