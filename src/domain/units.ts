@@ -9,7 +9,7 @@ export const OUNCES_PER_POUND = 16;
 const KG_PER_OUNCE = 0.028349523125;
 
 /** One wrap around a pair of distance sticks is 12 ft. */
-export const METRES_PER_WRAP = 3.6576;
+const METRES_PER_WRAP = 3.6576;
 
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 

@@ -1,7 +1,7 @@
 import { SETTINGS_ID, type Settings } from '../../domain/records';
 import type { SqlExecutor } from '../database';
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   id: SETTINGS_ID,
   locale: null,
   unitWeight: 'kg',

@@ -34,10 +34,7 @@ export function listLiveSessions({ database }: AccountContext): Promise<LiveSess
   });
 }
 
-export async function loadLiveSession(
-  executor: SqlExecutor,
-  session: Session,
-): Promise<LiveSession> {
+async function loadLiveSession(executor: SqlExecutor, session: Session): Promise<LiveSession> {
   const rods = await listSessionRods(executor, session.id);
   const bites = await listSessionBites(executor, session.id);
   return {
