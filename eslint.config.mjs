@@ -37,7 +37,8 @@ const NO_REACT = {
 /** Returns the config that restricts what the source files under `directory` import. */
 function restrictLayerImports(directory, forbiddenLayers, ...otherPatterns) {
   const upwardImports = {
-    regex: `^(\\.\\./)+(${['app', ...forbiddenLayers].join('|')})/`,
+    // The routes are at least two levels up. `../app/` is src/components/app/.
+    regex: `^(\\.\\./)+(${['\\.\\./app', ...forbiddenLayers].join('|')})/`,
     message: 'Imports run one way: app, components, hooks, lib, db and api, domain.',
   };
   const patterns = [NO_DEVELOPMENT_CODE, NO_PLATFORM_CODE, NO_DEVICE_LIBRARIES, upwardImports];
@@ -93,7 +94,7 @@ export default defineConfig(
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx,mts}'],
-    extends: [tseslint.configs.strict, reactHooks.configs.flat.recommended],
+    extends: [tseslint.configs.strict],
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
@@ -107,6 +108,7 @@ export default defineConfig(
       '@typescript-eslint/no-invalid-void-type': 'off',
     },
   },
+  { files: ['**/*.tsx', '**/use[A-Z]*.ts'], extends: [reactHooks.configs.flat.recommended] },
 
   // Rules that need type information are slow, so they cover production code only.
   {
