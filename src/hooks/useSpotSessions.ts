@@ -16,5 +16,7 @@ export function useSpotSessions(spotId: string): UseInfiniteQueryResult<SessionS
       lastPage.length === SPOT_SESSION_PAGE_SIZE ? pages.length : null,
     select: ({ pages }) => pages.flat(),
     enabled: useIsFocused(),
+    // A cached query would read all of its pages again at the next visit.
+    gcTime: 0,
   });
 }

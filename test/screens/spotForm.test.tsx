@@ -1,6 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { listSpotsWithTotals } from '../../src/db/spotSummaries';
 import { buildSpot } from '../builders';
+import { typeText } from '../catchScreens';
 import { advanceTime, createTestApp } from '../createTestApp';
 import { insertRecords } from '../logFixtures';
 import { layOutMap, moveMap } from '../mapActions';
@@ -18,16 +19,11 @@ async function createSpotFormApp() {
   return { ...app, openForm, listSpots: () => listSpotsWithTotals(app.context.database) };
 }
 
-async function enterText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(0);
-}
-
 it('creates a spot at the current location with a name and one tap', async () => {
   const { openForm, listSpots } = await createSpotFormApp();
   await openForm();
 
-  await enterText('Name', 'North Bank');
+  await typeText('Name', 'North Bank');
   await pressButton('Save spot');
 
   expect(await listSpots()).toMatchObject([{ name: 'North Bank', ...DEVICE_POSITION }]);
@@ -39,7 +35,7 @@ it('keeps pasted coordinates when a slow position fix arrives', async () => {
     new Promise((resolve) => setTimeout(() => resolve(DEVICE_POSITION), 5000));
   await openForm();
 
-  await enterText('Coordinates', '46.83, 17.73');
+  await typeText('Coordinates', '46.83, 17.73');
   await advanceTime(5000);
 
   expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('46.83, 17.73');
@@ -76,7 +72,7 @@ it('asks before discarding a typed name', async () => {
   const { services, openForm } = await createSpotFormApp();
   await openForm();
 
-  await enterText('Name', 'North Bank');
+  await typeText('Name', 'North Bank');
   await pressButton('Close');
 
   expect(services.dialogs.confirmations).toMatchObject([{ title: 'Discard your changes?' }]);
@@ -87,7 +83,7 @@ describe('with location denied', () => {
     const app = await createSpotFormApp();
     app.services.locator.permission.status = 'denied';
     await app.openForm();
-    await enterText('Name', 'Balaton');
+    await typeText('Name', 'Balaton');
     return app;
   }
 
@@ -100,7 +96,7 @@ describe('with location denied', () => {
   it('saves pasted coordinates', async () => {
     const { listSpots } = await openNamedForm();
 
-    await enterText('Coordinates', '46,83 17,73');
+    await typeText('Coordinates', '46,83 17,73');
     await pressButton('Save spot');
 
     expect(await listSpots()).toMatchObject([BALATON]);
@@ -143,7 +139,7 @@ describe('Pick on map', () => {
 
     moveMap({ ...BALATON, zoom: 10 });
     await pressButton('New spot here');
-    await enterText('Name', 'Balaton');
+    await typeText('Name', 'Balaton');
     await pressButton('Save spot');
 
     expect(screen.getByRole('radio', { name: /^Balaton/ })).toBeChecked();

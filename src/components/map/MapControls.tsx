@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TILE_COLOURS } from '../../constants/mapTiles';
 import { colors, spacing } from '../../constants/theme';
 import { clamp } from '../../domain/map/projection';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/viewport';
@@ -70,13 +69,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  legend: {
-    gap: spacing.xxs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderRadius: spacing.sm,
-    backgroundColor: TILE_COLOURS.land,
-    pointerEvents: 'none',
-  },
+  legend: { gap: spacing.xxs, pointerEvents: 'none' },
   buttons: { gap: spacing.sm },
 });

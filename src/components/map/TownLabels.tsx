@@ -5,6 +5,7 @@ import { colors } from '../../constants/theme';
 import { getScreenPoint } from '../../domain/map/viewport';
 import type { Coordinates } from '../../domain/records';
 import { useMap } from '../../hooks/useMap';
+import { usePosition } from '../../hooks/usePosition';
 import { useVisibleTowns } from '../../hooks/useTileArchive';
 import type { Town } from '../../lib/map/towns';
 import type { TileArchive } from '../../services/maps';
@@ -22,7 +23,9 @@ interface TownLabelsProps {
 /** Names are text and not part of the tile images, so they stay sharp at every zoom. */
 export function TownLabels({ archive, pinPositions }: TownLabelsProps): ReactElement {
   const { viewport } = useMap();
-  const pinPoints = pinPositions.map((position) => getScreenPoint(viewport, position));
+  const devicePosition = usePosition();
+  const markedPositions = devicePosition ? [...pinPositions, devicePosition] : pinPositions;
+  const pinPoints = markedPositions.map((position) => getScreenPoint(viewport, position));
   const towns = useVisibleTowns(archive, viewport).filter((town) => {
     const { x, y } = getScreenPoint(viewport, town);
     return pinPoints.every(

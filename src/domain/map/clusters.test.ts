@@ -18,6 +18,12 @@ describe('clusterSpots', () => {
     expect(clusterSpots(spots, 9)).toEqual([spots]);
   });
 
+  it('adds a spot that overlaps two pins to the nearer one', () => {
+    const [west, east, between] = [0, 0.15, 0.1].map((lon) => ({ lat: 51.7, lon }));
+
+    expect(clusterSpots([west, east, between], 10)).toEqual([[west], [east, between]]);
+  });
+
   it('separates the same spots at a closer zoom', () => {
     expect(clusterSpots(buildSpotPair(500), 15)).toHaveLength(2);
   });

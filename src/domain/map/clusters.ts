@@ -14,6 +14,10 @@ function doPinsOverlap(first: Point, second: Point): boolean {
   );
 }
 
+function getDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
 /** Rounds to quarter levels, so that a pinch does not regroup the spots on every frame. */
 export function getClusterZoom(zoom: number): number {
   return Math.round(zoom * 4) / 4;
@@ -23,9 +27,11 @@ export function clusterSpots<T extends Coordinates>(spots: T[], zoom: number): C
   const pins: { point: Point; cluster: Cluster<T> }[] = [];
   for (const spot of spots) {
     const point = projectCoordinates(spot, zoom);
-    const overlappingPin = pins.find((pin) => doPinsOverlap(pin.point, point));
-    if (overlappingPin) {
-      overlappingPin.cluster.push(spot);
+    const [nearestPin] = pins
+      .filter((pin) => doPinsOverlap(pin.point, point))
+      .sort((first, second) => getDistance(first.point, point) - getDistance(second.point, point));
+    if (nearestPin) {
+      nearestPin.cluster.push(spot);
     } else {
       pins.push({ point, cluster: [spot] });
     }
