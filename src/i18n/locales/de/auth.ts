@@ -1,0 +1,26 @@
+export const auth = {
+  tagline: 'Jede Rute im Blick.\nJeder Fisch im Fangbuch.',
+  email: 'E-Mail',
+  emailPlaceholder: 'du@example.com',
+  sendCode: 'Code anfordern',
+  noPassword: 'Kein Passwort. Wir mailen dir sechs Ziffern.',
+  codeTitle: 'Schau in dein Postfach',
+  codeMessage: 'Wir haben sechs Ziffern an {{email}} geschickt. Sie gelten 10 Minuten.',
+  code: 'Sechsstelliger Code',
+  signIn: 'Anmelden',
+  resend: 'Neuen Code senden',
+  resendIn: 'Neuer Code in {{seconds}} s',
+  resent: 'Ein neuer Code ist unterwegs',
+  signInAgainTitle: 'Erneut anmelden',
+  signInAgainMessage:
+    'Dein Fangbuch ist auf diesem Handy sicher. Melde dich als {{email}} an, damit das Backup weiterläuft.',
+  errors: {
+    invalidEmail: 'Gib eine E-Mail-Adresse ein, z. B. du@example.com.',
+    incorrectCode: 'Der Code stimmt nicht. Schau in die neueste E-Mail.',
+    expiredCode: 'Der Code ist abgelaufen. Fordere einen neuen an.',
+    exhaustedCode: 'Zu viele Fehlversuche. Fordere einen neuen Code an.',
+    rateLimited: 'Das waren viele Versuche. Warte ein paar Minuten und versuch es erneut.',
+    mailUnavailable: 'Wir konnten die E-Mail nicht senden. Versuch es erneut.',
+    unreachable: 'Bankstick ist nicht erreichbar. Prüfe deinen Empfang und versuch es erneut.',
+  },
+} as const;

@@ -1,0 +1,80 @@
+export const billing = {
+  headlines: {
+    trialOffer: 'Dein erster Monat ist\u00A0gratis',
+    subscribe: 'Jede Rute im Blick, jeder Fisch notiert',
+    expired: 'Mach weiter, wo du aufgehört hast',
+    trial_one: 'Noch {{count}} Tag in deinem Gratismonat',
+    trial_other: 'Noch {{count}} Tage in deinem Gratismonat',
+    active: 'Alles ist freigeschaltet',
+  },
+  messages: {
+    trial: 'Dein Abo beginnt am {{date}}, wenn du nicht vorher kündigst.',
+    active: 'Dein Abo ist bis {{date}} bezahlt.',
+    expired:
+      'Dein Abo ist am {{date}} abgelaufen. Dein Fangbuch ist sicher, und du kannst es weiter lesen.',
+  },
+  benefits: {
+    timers: 'Ruten-Timer auf dem Sperrbildschirm',
+    suggestions: 'Fängige Setups mit einem Tipp',
+    forecast: 'Beißprognose für sieben Tage',
+    backup: 'Mit Backup, läuft auch ohne Empfang',
+  },
+  plansLabel: 'Abos',
+  plans: { monthly: 'Monatlich', quarterly: '3 Monate', yearly: 'Jährlich' },
+  billedMonthly: 'Monatlich abgerechnet',
+  monthlyPrice: '{{price}} pro Monat',
+  saving: '−{{percent}}',
+  currentPlan: 'Dein Abo',
+  startTrial: 'Gratismonat starten',
+  subscribe: 'Abonnieren',
+  switchPlan: 'Abo wechseln',
+  manage: 'Abo verwalten',
+  restore: 'Wiederherstellen',
+  restoreLabel: 'Käufe wiederherstellen',
+  trialTerms: {
+    monthly: 'Verlängert sich ab {{date}} für {{price}} pro Monat, bis du kündigst.',
+    quarterly: 'Verlängert sich ab {{date}} für {{price}} alle 3 Monate, bis du kündigst.',
+    yearly: 'Verlängert sich ab {{date}} für {{price}} pro Jahr, bis du kündigst.',
+  },
+  renewalTerms: {
+    monthly: 'Verlängert sich für {{price}} pro Monat, bis du kündigst.',
+    quarterly: 'Verlängert sich für {{price}} alle 3 Monate, bis du kündigst.',
+    yearly: 'Verlängert sich für {{price}} pro Jahr, bis du kündigst.',
+  },
+  outcomes: {
+    subscribed: 'Alles bereit. Petri Heil!',
+    cancelled: 'Kauf abgebrochen. Es wurde nichts berechnet.',
+    pending: 'Dein Kauf wartet auf Bestätigung. Danach wird alles freigeschaltet.',
+    nothingToRestore: 'Dieses Store-Konto hat kein laufendes Abo zum Wiederherstellen.',
+    timedOut:
+      'Der Store braucht zu lange. Versuch es erneut oder tippe auf „Wiederherstellen“, wenn du schon bezahlt hast.',
+    unavailable: 'Der Store ist auf diesem Gerät nicht verfügbar.',
+    failed:
+      'Der Store hat das nicht bestätigt. Versuch es erneut oder tippe auf „Wiederherstellen“, wenn du schon bezahlt hast.',
+  },
+  plansFailedTitle: 'Die Abos wurden nicht geladen',
+  plansFailedMessage: 'Prüfe deine Verbindung und versuch es erneut.',
+  unavailableTitle: 'Der Store ist nicht verfügbar',
+  unavailableMessage:
+    'Auf diesem Gerät kannst du kein Abo abschließen. Dein Fangbuch kannst du weiter lesen und exportieren.',
+  notice: {
+    trialEnding_one: 'Dein Gratismonat endet in {{count}} Tag.',
+    trialEnding_other: 'Dein Gratismonat endet in {{count}} Tagen.',
+    expired: 'Dein Abo ist abgelaufen. Du kannst dein Fangbuch nur noch lesen.',
+    none: 'Wähle ein Abo, um Sessions einzutragen.',
+  },
+  seePlans: 'Zu den Abos',
+  subscription: 'Abo',
+  status: {
+    none: 'Kein Abo',
+    trial: 'Gratismonat',
+    active: 'Abonniert',
+    expired: 'Abo abgelaufen',
+  },
+  statusDetail: {
+    none: 'Dein Fangbuch ist nur lesbar',
+    trial: 'Gratis bis {{date}}',
+    active: 'Bezahlt bis {{date}}',
+    expired: 'Nur lesbar seit {{date}}',
+  },
+} as const;
