@@ -1,0 +1,26 @@
+export const auth = {
+  tagline: 'Chaque canne minutée.\nChaque poisson noté.',
+  email: 'E-mail',
+  emailPlaceholder: 'vous@example.com',
+  sendCode: 'Recevoir un code',
+  noPassword: 'Pas de mot de passe\u00A0: six chiffres par e-mail.',
+  codeTitle: 'Consultez vos e-mails',
+  codeMessage: 'Nous avons envoyé six chiffres à {{email}}. Ils sont valables 10 minutes.',
+  code: 'Code à six chiffres',
+  signIn: 'Se connecter',
+  resend: 'Renvoyer un code',
+  resendIn: 'Nouveau code dans {{seconds}} s',
+  resent: 'Un nouveau code est en route',
+  signInAgainTitle: 'Reconnectez-vous',
+  signInAgainMessage:
+    'Votre carnet est en sécurité sur ce téléphone. Connectez-vous avec {{email}} pour continuer à le sauvegarder.',
+  errors: {
+    invalidEmail: 'Saisissez une adresse e-mail, comme vous@example.com.',
+    incorrectCode: 'Ce code est incorrect. Vérifiez le dernier e-mail.',
+    expiredCode: 'Ce code a expiré. Demandez-en un nouveau.',
+    exhaustedCode: 'Trop d’essais incorrects. Demandez un nouveau code.',
+    rateLimited: 'Cela fait beaucoup d’essais. Patientez quelques minutes, puis réessayez.',
+    mailUnavailable: 'Impossible d’envoyer l’e-mail. Réessayez.',
+    unreachable: 'Bankstick est injoignable. Vérifiez votre réseau et réessayez.',
+  },
+} as const;

@@ -1,0 +1,82 @@
+export const billing = {
+  headlines: {
+    trialOffer: 'Votre premier mois est\u00A0offert',
+    subscribe: 'Cannes minutées, poissons notés',
+    expired: 'Reprenez où vous en étiez',
+    trial_one: 'Encore {{count}} jour offert',
+    trial_many: 'Encore {{count}} jours offerts',
+    trial_other: 'Encore {{count}} jours offerts',
+    active: 'Tout est débloqué',
+  },
+  messages: {
+    trial: 'Votre formule commence le {{date}}, sauf si vous résiliez avant.',
+    active: 'Votre formule est payée jusqu’au {{date}}.',
+    expired:
+      'Votre abonnement a pris fin le {{date}}. Votre carnet est en sécurité et reste consultable.',
+  },
+  benefits: {
+    timers: 'Les minuteurs sur l’écran verrouillé',
+    suggestions: 'Vos approches gagnantes, en un geste',
+    forecast: 'L’activité des poissons sur sept jours',
+    backup: 'Sauvegardé, et utilisable sans réseau',
+  },
+  plansLabel: 'Formules',
+  plans: { monthly: 'Mensuel', quarterly: '3 mois', yearly: 'Annuel' },
+  billedMonthly: 'Facturé chaque mois',
+  monthlyPrice: '{{price}} par mois',
+  saving: '−{{percent}}',
+  currentPlan: 'Actuel',
+  startTrial: 'Profiter du mois offert',
+  subscribe: 'S’abonner',
+  switchPlan: 'Changer de formule',
+  manage: 'Gérer l’abonnement',
+  restore: 'Restaurer',
+  restoreLabel: 'Restaurer les achats',
+  trialTerms: {
+    monthly: 'Renouvelé à {{price}} par mois dès le {{date}}, jusqu’à résiliation.',
+    quarterly: 'Renouvelé à {{price}} tous les 3 mois dès le {{date}}, jusqu’à résiliation.',
+    yearly: 'Renouvelé à {{price}} par an dès le {{date}}, jusqu’à résiliation.',
+  },
+  renewalTerms: {
+    monthly: 'Renouvelé à {{price}} par mois, jusqu’à résiliation.',
+    quarterly: 'Renouvelé à {{price}} tous les 3 mois, jusqu’à résiliation.',
+    yearly: 'Renouvelé à {{price}} par an, jusqu’à résiliation.',
+  },
+  outcomes: {
+    subscribed: 'Tout est prêt. À vos cannes\u00A0!',
+    cancelled: 'Achat annulé. Rien n’a été débité.',
+    pending: 'Votre achat attend une validation. Tout sera débloqué ensuite.',
+    nothingToRestore: 'Ce compte de la boutique n’a aucun abonnement en cours à restaurer.',
+    timedOut:
+      'La boutique tarde à répondre. Réessayez, ou touchez «\u00A0Restaurer\u00A0» si vous avez déjà payé.',
+    unavailable: 'La boutique n’est pas disponible sur cet appareil.',
+    failed:
+      'La boutique n’a pas confirmé. Réessayez, ou touchez «\u00A0Restaurer\u00A0» si vous avez déjà payé.',
+  },
+  plansFailedTitle: 'Impossible de charger les formules',
+  plansFailedMessage: 'Vérifiez votre connexion et réessayez.',
+  unavailableTitle: 'Boutique indisponible',
+  unavailableMessage:
+    'Impossible de s’abonner sur cet appareil. Vous pouvez toujours consulter et exporter votre carnet.',
+  notice: {
+    trialEnding_one: 'Votre mois offert se termine dans {{count}} jour.',
+    trialEnding_many: 'Votre mois offert se termine dans {{count}} jours.',
+    trialEnding_other: 'Votre mois offert se termine dans {{count}} jours.',
+    expired: 'Votre abonnement a pris fin\u00A0: votre carnet est en lecture seule.',
+    none: 'Choisissez une formule pour noter vos sessions.',
+  },
+  seePlans: 'Voir les formules',
+  subscription: 'Abonnement',
+  status: {
+    none: 'Aucun abonnement',
+    trial: 'Mois offert',
+    active: 'Abonnement actif',
+    expired: 'Abonnement terminé',
+  },
+  statusDetail: {
+    none: 'Carnet en lecture seule',
+    trial: 'Offert jusqu’au {{date}}',
+    active: 'Payé jusqu’au {{date}}',
+    expired: 'En lecture seule depuis le {{date}}',
+  },
+} as const;

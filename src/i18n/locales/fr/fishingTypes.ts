@@ -1,0 +1,8 @@
+export const fishingTypes = {
+  carp: 'Carpe',
+  feeder: 'Feeder',
+  match: 'Concours',
+  predator: 'Carnassier',
+  float: 'Coup',
+  other: 'Autre',
+} as const;

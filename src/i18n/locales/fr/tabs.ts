@@ -1,0 +1,6 @@
+export const tabs = {
+  home: 'Accueil',
+  history: 'Historique',
+  map: 'Carte',
+  analytics: 'Stats',
+} as const;
