@@ -1,0 +1,26 @@
+export const auth = {
+  tagline: 'Elke hengel getimed.\nElke vis vastgelegd.',
+  email: 'E-mail',
+  emailPlaceholder: 'jij@example.com',
+  sendCode: 'Stuur mij een code',
+  noPassword: 'Geen wachtwoord. We mailen je zes cijfers.',
+  codeTitle: 'Kijk in je mail',
+  codeMessage: 'We hebben zes cijfers naar {{email}} gestuurd. Ze zijn 10 minuten geldig.',
+  code: 'Code van zes cijfers',
+  signIn: 'Inloggen',
+  resend: 'Stuur een nieuwe code',
+  resendIn: 'Nieuwe code over {{seconds}} s',
+  resent: 'Er is een nieuwe code onderweg',
+  signInAgainTitle: 'Log opnieuw in',
+  signInAgainMessage:
+    'Je logboek staat veilig op deze telefoon. Log in als {{email}} om de back-up te hervatten.',
+  errors: {
+    invalidEmail: 'Vul een e-mailadres in, zoals jij@example.com.',
+    incorrectCode: 'Die code klopt niet. Kijk in de nieuwste e-mail.',
+    expiredCode: 'Die code is verlopen. Vraag een nieuwe aan.',
+    exhaustedCode: 'Te veel foute pogingen. Vraag een nieuwe code aan.',
+    rateLimited: 'Dat zijn veel pogingen. Wacht een paar minuten en probeer het opnieuw.',
+    mailUnavailable: 'We konden de e-mail niet versturen. Probeer het opnieuw.',
+    unreachable: 'Bankstick is niet bereikbaar. Controleer je bereik en probeer het opnieuw.',
+  },
+} as const;

@@ -1,0 +1,80 @@
+export const billing = {
+  headlines: {
+    trialOffer: 'Je eerste maand is\u00A0gratis',
+    subscribe: 'Elke hengel getimed, elke vis genoteerd',
+    expired: 'Ga verder waar je was gebleven',
+    trial_one: 'Nog {{count}} dag in je gratis maand',
+    trial_other: 'Nog {{count}} dagen in je gratis maand',
+    active: 'Alles is ontgrendeld',
+  },
+  messages: {
+    trial: 'Je abonnement begint op {{date}}, tenzij je eerder opzegt.',
+    active: 'Je abonnement is betaald tot {{date}}.',
+    expired:
+      'Je abonnement is op {{date}} afgelopen. Je logboek is veilig en je kunt het nog lezen.',
+  },
+  benefits: {
+    timers: 'Hengeltimers op je vergrendelscherm',
+    suggestions: 'Setups die al vingen, met één tik',
+    forecast: 'Visactiviteit voor zeven dagen',
+    backup: 'Met back-up, en werkt zonder bereik',
+  },
+  plansLabel: 'Abonnementen',
+  plans: { monthly: 'Maand', quarterly: '3 maanden', yearly: 'Jaar' },
+  billedMonthly: 'Maandelijks betalen',
+  monthlyPrice: '{{price}} per maand',
+  saving: '−{{percent}}',
+  currentPlan: 'Huidig',
+  startTrial: 'Start gratis maand',
+  subscribe: 'Abonneren',
+  switchPlan: 'Overstappen',
+  manage: 'Abonnement beheren',
+  restore: 'Herstellen',
+  restoreLabel: 'Aankopen herstellen',
+  trialTerms: {
+    monthly: 'Wordt vanaf {{date}} verlengd voor {{price}} per maand, tot je opzegt.',
+    quarterly: 'Wordt vanaf {{date}} verlengd voor {{price}} per 3 maanden, tot je opzegt.',
+    yearly: 'Wordt vanaf {{date}} verlengd voor {{price}} per jaar, tot je opzegt.',
+  },
+  renewalTerms: {
+    monthly: 'Wordt verlengd voor {{price}} per maand, tot je opzegt.',
+    quarterly: 'Wordt verlengd voor {{price}} per 3 maanden, tot je opzegt.',
+    yearly: 'Wordt verlengd voor {{price}} per jaar, tot je opzegt.',
+  },
+  outcomes: {
+    subscribed: 'Alles staat klaar. Strakke lijnen!',
+    cancelled: 'Aankoop geannuleerd. Er is niets afgeschreven.',
+    pending: 'Je aankoop wacht op goedkeuring. Daarna wordt alles ontgrendeld.',
+    nothingToRestore: 'Dit store-account heeft geen lopend abonnement om te herstellen.',
+    timedOut:
+      'De store doet er te lang over. Probeer het opnieuw, of tik op ‘Herstellen’ als je al hebt betaald.',
+    unavailable: 'De store is niet beschikbaar op dit apparaat.',
+    failed:
+      'De store heeft dit niet bevestigd. Probeer het opnieuw, of tik op ‘Herstellen’ als je al hebt betaald.',
+  },
+  plansFailedTitle: 'De abonnementen zijn niet geladen',
+  plansFailedMessage: 'Controleer je verbinding en probeer het opnieuw.',
+  unavailableTitle: 'De store is niet beschikbaar',
+  unavailableMessage:
+    'Op dit apparaat kun je geen abonnement afsluiten. Je kunt je logboek nog wel lezen en exporteren.',
+  notice: {
+    trialEnding_one: 'Je gratis maand eindigt over {{count}} dag.',
+    trialEnding_other: 'Je gratis maand eindigt over {{count}} dagen.',
+    expired: 'Je abonnement is afgelopen, dus je kunt je logboek alleen lezen.',
+    none: 'Kies een abonnement om sessies vast te leggen.',
+  },
+  seePlans: 'Bekijk opties',
+  subscription: 'Abonnement',
+  status: {
+    none: 'Geen abonnement',
+    trial: 'Gratis maand',
+    active: 'Geabonneerd',
+    expired: 'Abonnement afgelopen',
+  },
+  statusDetail: {
+    none: 'Je logboek is alleen-lezen',
+    trial: 'Gratis tot {{date}}',
+    active: 'Betaald tot {{date}}',
+    expired: 'Alleen-lezen sinds {{date}}',
+  },
+} as const;

@@ -1,0 +1,8 @@
+export const fishingTypes = {
+  carp: 'Karper',
+  feeder: 'Feeder',
+  match: 'Wedstrijd',
+  predator: 'Roofvis',
+  float: 'Dobber',
+  other: 'Anders',
+} as const;

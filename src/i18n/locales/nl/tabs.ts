@@ -1,0 +1,6 @@
+export const tabs = {
+  home: 'Start',
+  history: 'Historie',
+  map: 'Kaart',
+  analytics: 'Analyse',
+} as const;

@@ -1,0 +1,50 @@
+export const weather = {
+  temperature: '{{value}}°',
+  windSpeed: '{{value}} km/u',
+  windWithDirection: '{{direction}} {{value}} km/u',
+  rain: '{{value}} mm',
+  pressure: '{{value}} hPa',
+  pressureWithTrend: {
+    rising: '{{value}} hPa, stijgend',
+    steady: '{{value}} hPa, stabiel',
+    falling: '{{value}} hPa, dalend',
+  },
+  compass: { n: 'N', ne: 'NO', e: 'O', se: 'ZO', s: 'Z', sw: 'ZW', w: 'W', nw: 'NW' },
+  reading: { wind: 'Wind', pressure: 'Luchtdruk', cloud: 'Bewolking', rain: 'Regen' },
+  labelledReading: '{{label}} {{value}}',
+  noData: 'Geen data',
+  sky: {
+    clear: 'Zonnig',
+    clearNight: 'Helder',
+    partlyCloudy: 'Opklaringen',
+    partlyCloudyNight: 'Half bewolkt',
+    cloudy: 'Bewolkt',
+    rain: 'Regen',
+    heavyRain: 'Zware regen',
+    snow: 'Sneeuw',
+  },
+  moon: {
+    new: 'Nieuwe maan',
+    waxingCrescent: 'Wassende sikkel',
+    firstQuarter: 'Eerste kwartier',
+    waxingGibbous: 'Wassende maan',
+    full: 'Volle maan',
+    waningGibbous: 'Afnemende maan',
+    lastQuarter: 'Laatste kwartier',
+    waningCrescent: 'Afnemende sikkel',
+  },
+  catch: {
+    heading: 'Weer',
+    pending: {
+      row: 'Weer: volgt nog',
+      title: 'Volgt nog',
+      message:
+        'Het weer op het moment van deze vangst wordt vanzelf ingevuld zodra je bereik hebt.',
+    },
+    unavailable: {
+      row: 'Weer: niet beschikbaar',
+      title: 'Niet beschikbaar',
+      message: 'De weerdienst heeft geen gegevens voor deze stek en tijd.',
+    },
+  },
+} as const;
