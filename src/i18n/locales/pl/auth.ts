@@ -1,0 +1,26 @@
+export const auth = {
+  tagline: 'Każda wędka pod kontrolą.\nKażda ryba w dzienniku.',
+  email: 'E-mail',
+  emailPlaceholder: 'ty@example.com',
+  sendCode: 'Wyślij mi kod',
+  noPassword: 'Bez hasła. Wyślemy Ci e-mailem sześć cyfr.',
+  codeTitle: 'Sprawdź pocztę',
+  codeMessage: 'Wysłaliśmy sześć cyfr na adres {{email}}. Są ważne przez 10 minut.',
+  code: 'Sześciocyfrowy kod',
+  signIn: 'Zaloguj się',
+  resend: 'Wyślij nowy kod',
+  resendIn: 'Nowy kod za {{seconds}} s',
+  resent: 'Nowy kod jest w drodze',
+  signInAgainTitle: 'Zaloguj się ponownie',
+  signInAgainMessage:
+    'Twój dziennik jest bezpieczny w tym telefonie. Zaloguj się jako {{email}}, aby dalej tworzyć jego kopię.',
+  errors: {
+    invalidEmail: 'Wpisz adres e-mail, np. ty@example.com.',
+    incorrectCode: 'Ten kod jest błędny. Sprawdź najnowszy e-mail.',
+    expiredCode: 'Ten kod wygasł. Wyślij nowy.',
+    exhaustedCode: 'Za dużo błędnych prób. Wyślij nowy kod.',
+    rateLimited: 'Za dużo prób. Odczekaj kilka minut i spróbuj ponownie.',
+    mailUnavailable: 'Nie udało się wysłać e-maila. Spróbuj ponownie.',
+    unreachable: 'Brak połączenia z Bankstick. Sprawdź zasięg i spróbuj ponownie.',
+  },
+} as const;

@@ -1,0 +1,6 @@
+export const tabs = {
+  home: 'Start',
+  history: 'Historia',
+  map: 'Mapa',
+  analytics: 'Statystyki',
+} as const;
