@@ -1,0 +1,26 @@
+export const auth = {
+  tagline: 'Fiecare lansetă, sub control.\nFiecare pește, în jurnal.',
+  email: 'E-mail',
+  emailPlaceholder: 'tu@example.com',
+  sendCode: 'Trimite-mi un cod',
+  noPassword: 'Fără parolă. Îți trimitem șase cifre pe e-mail.',
+  codeTitle: 'Verifică-ți e-mailul',
+  codeMessage: 'Am trimis șase cifre la {{email}}. Sunt valabile 10 minute.',
+  code: 'Cod din șase cifre',
+  signIn: 'Conectează-te',
+  resend: 'Trimite un cod nou',
+  resendIn: 'Cod nou în {{seconds}} s',
+  resent: 'Un cod nou este pe drum',
+  signInAgainTitle: 'Conectează-te din nou',
+  signInAgainMessage:
+    'Jurnalul tău e în siguranță pe acest telefon. Conectează-te ca {{email}} pentru a continua backupul.',
+  errors: {
+    invalidEmail: 'Introdu o adresă de e-mail, de exemplu tu@example.com.',
+    incorrectCode: 'Codul nu este corect. Verifică ultimul e-mail.',
+    expiredCode: 'Codul a expirat. Cere unul nou.',
+    exhaustedCode: 'Prea multe încercări greșite. Cere un cod nou.',
+    rateLimited: 'Prea multe încercări. Așteaptă câteva minute și încearcă din nou.',
+    mailUnavailable: 'Nu am putut trimite e-mailul. Încearcă din nou.',
+    unreachable: 'Nu putem contacta Bankstick. Verifică semnalul și încearcă din nou.',
+  },
+} as const;

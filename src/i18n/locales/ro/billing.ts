@@ -1,0 +1,82 @@
+export const billing = {
+  headlines: {
+    trialOffer: 'Prima lună este\u00A0gratuită',
+    subscribe: 'Lansete sub control, pești în jurnal',
+    expired: 'Continuă de unde ai rămas',
+    trial_one: 'Încă {{count}} zi din luna gratuită',
+    trial_few: 'Încă {{count}} zile din luna gratuită',
+    trial_other: 'Încă {{count}} de zile din luna gratuită',
+    active: 'Ai acces la tot',
+  },
+  messages: {
+    trial: 'Abonamentul începe pe {{date}}, dacă nu îl anulezi înainte.',
+    active: 'Abonamentul este plătit până pe {{date}}.',
+    expired:
+      'Abonamentul a expirat pe {{date}}. Jurnalul e în siguranță și îl poți citi în continuare.',
+  },
+  benefits: {
+    timers: 'Cronometre pe ecranul de blocare',
+    suggestions: 'Tactici care au prins, dintr-o atingere',
+    forecast: 'Activitatea peștilor pe șapte zile',
+    backup: 'Cu backup, merge și fără semnal',
+  },
+  plansLabel: 'Abonamente',
+  plans: { monthly: 'Lunar', quarterly: '3 luni', yearly: 'Anual' },
+  billedMonthly: 'Plată în fiecare lună',
+  monthlyPrice: '{{price}} pe lună',
+  saving: '−{{percent}}',
+  currentPlan: 'Actual',
+  startTrial: 'Începe luna gratuită',
+  subscribe: 'Abonează-te',
+  switchPlan: 'Schimbă abonamentul',
+  manage: 'Gestionează abonamentul',
+  restore: 'Restaurează',
+  restoreLabel: 'Restaurează achizițiile',
+  trialTerms: {
+    monthly: 'Se reînnoiește cu {{price}} pe lună din {{date}}, până anulezi.',
+    quarterly: 'Se reînnoiește cu {{price}} la 3 luni din {{date}}, până anulezi.',
+    yearly: 'Se reînnoiește cu {{price}} pe an din {{date}}, până anulezi.',
+  },
+  renewalTerms: {
+    monthly: 'Se reînnoiește cu {{price}} pe lună, până anulezi.',
+    quarterly: 'Se reînnoiește cu {{price}} la 3 luni, până anulezi.',
+    yearly: 'Se reînnoiește cu {{price}} pe an, până anulezi.',
+  },
+  outcomes: {
+    subscribed: 'Totul e gata. Fir întins!',
+    cancelled: 'Achiziție anulată. Nu ai plătit nimic.',
+    pending: 'Achiziția așteaptă aprobarea. Apoi vei avea acces la tot.',
+    nothingToRestore: 'Acest cont din magazin nu are un abonament activ de restaurat.',
+    timedOut:
+      'Magazinul răspunde prea greu. Încearcă din nou sau apasă „Restaurează” dacă ai plătit deja.',
+    unavailable: 'Magazinul nu este disponibil pe acest dispozitiv.',
+    failed:
+      'Magazinul nu a confirmat. Încearcă din nou sau apasă „Restaurează” dacă ai plătit deja.',
+  },
+  plansFailedTitle: 'Abonamentele nu s-au încărcat',
+  plansFailedMessage: 'Verifică-ți conexiunea și încearcă din nou.',
+  unavailableTitle: 'Magazinul nu este disponibil',
+  unavailableMessage:
+    'Nu te poți abona de pe acest dispozitiv. Poți în continuare să citești și să exporți jurnalul.',
+  notice: {
+    trialEnding_one: 'Luna gratuită se încheie în {{count}} zi.',
+    trialEnding_few: 'Luna gratuită se încheie în {{count}} zile.',
+    trialEnding_other: 'Luna gratuită se încheie în {{count}} de zile.',
+    expired: 'Abonamentul a expirat, așa că jurnalul poate fi doar citit.',
+    none: 'Alege un abonament ca să notezi partide.',
+  },
+  seePlans: 'Vezi ofertele',
+  subscription: 'Abonament',
+  status: {
+    none: 'Fără abonament',
+    trial: 'Lună gratuită',
+    active: 'Abonament activ',
+    expired: 'Abonament expirat',
+  },
+  statusDetail: {
+    none: 'Jurnalul poate fi doar citit',
+    trial: 'Gratuit până pe {{date}}',
+    active: 'Plătit până pe {{date}}',
+    expired: 'Doar citire din {{date}}',
+  },
+} as const;
