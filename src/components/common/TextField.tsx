@@ -5,7 +5,6 @@ import {
   StyleSheet,
   TextInput,
   type TextInputProps,
-  type TextStyle,
   View,
   type ViewStyle,
 } from 'react-native';
@@ -27,7 +26,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'styl
   /** A control beside the field. */
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
-  inputStyle?: StyleProp<TextStyle>;
   ref?: Ref<TextInput>;
 }
 
@@ -39,7 +37,6 @@ export function TextField({
   suffix,
   trailing,
   style,
-  inputStyle,
   onFocus,
   onBlur,
   ...inputProps
@@ -71,7 +68,7 @@ export function TextField({
               setIsFocused(false);
               onBlur?.(event);
             }}
-            style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
+            style={[styles.input, inputProps.multiline && styles.multiline]}
             {...inputProps}
           />
           {suffix ? (

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
 import type { SpotSummary } from '../../domain/spotSummary';
 import { useHasMap } from '../../hooks/useMap';
 import { BottomSheet } from '../common/BottomSheet';
@@ -55,7 +56,7 @@ export function SpotSelector({ spots, selectedSpot, onChange }: SpotSelectorProp
   );
 
   return (
-    <>
+    <View style={styles.section}>
       <SectionHeader
         label={t('setup.newSession.spot')}
         action={
@@ -89,6 +90,11 @@ export function SpotSelector({ spots, selectedSpot, onChange }: SpotSelectorProp
           <View>{spots.map(renderSpot)}</View>
         </BottomSheet>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The padding keeps the touch target of the header's action inside the scroll view.
+  section: { gap: spacing.md, paddingTop: spacing.md },
+});
