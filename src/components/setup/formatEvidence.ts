@@ -1,5 +1,6 @@
 import { isSmallSample } from '../../domain/setupRanking';
 import type { SlotSuggestion } from '../../domain/setupSuggestion';
+import { roundRodHours } from '../../i18n/formats/analyticsFormats';
 import type { Formatter } from '../../i18n/formatter';
 
 /** "9 fish in 62 rod-hours, over 4 sessions" */
@@ -7,7 +8,7 @@ export function formatEvidence(
   { catchCount, rodHours, sessionCount }: SlotSuggestion,
   { t, formatNumber }: Formatter,
 ): string {
-  const roundedRodHours = rodHours < 10 ? Math.round(rodHours * 10) / 10 : Math.round(rodHours);
+  const roundedRodHours = roundRodHours(rodHours);
   const evidence = t('setup.suggestion.evidence', {
     count: roundedRodHours,
     rodHours: formatNumber(roundedRodHours, 1),

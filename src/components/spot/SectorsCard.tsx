@@ -1,10 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { SectorTotals } from '../../domain/sectors';
 import { calculateRatePerRodHour, isSmallSample } from '../../domain/setupRanking';
+import { useCollapsedList } from '../../hooks/useCollapsedList';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { AppText } from '../common/AppText';
@@ -16,20 +17,12 @@ const COLLAPSED_ROW_COUNT = 5;
 
 export function SectorsCard({ sectors }: { sectors: SectorTotals[] }): ReactElement {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleSectors = isExpanded ? sectors : sectors.slice(0, COLLAPSED_ROW_COUNT);
-  const toggleAction = {
-    label: isExpanded ? t('spots.detail.showFewerSectors') : t('spots.detail.showAllSectors'),
-    onPress: () => setIsExpanded(!isExpanded),
-  };
+  const { visibleItems, toggleAction } = useCollapsedList(sectors, COLLAPSED_ROW_COUNT);
 
   return (
     <Card>
-      <SectionHeader
-        label={t('spots.detail.sectors')}
-        action={sectors.length > COLLAPSED_ROW_COUNT ? toggleAction : undefined}
-      />
-      {visibleSectors.map((sector) => (
+      <SectionHeader label={t('spots.detail.sectors')} action={toggleAction} />
+      {visibleItems.map((sector) => (
         <SectorRow key={sector.name ?? ''} sector={sector} />
       ))}
     </Card>

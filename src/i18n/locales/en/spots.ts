@@ -46,8 +46,6 @@ export const spots = {
     fishHere: 'Fish here',
     forecast: 'Forecast',
     sectors: 'Sectors',
-    showAllSectors: 'Show all',
-    showFewerSectors: 'Show fewer',
     noSector: 'No sector',
     catchRate: '{{rate}} fish per rod-hour',
     smallSample: 'small sample',
