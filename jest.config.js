@@ -34,7 +34,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'screens',
       preset: 'jest-expo',
-      resolver: 'react-native-worklets/jest/resolver',
+      resolver: '<rootDir>/test/jestResolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setUpScreenTests.ts'],
       testMatch: ['**/*.test.tsx', '**/src/platform/**/*.test.ts'],
