@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { createFakeBilling } from '../dev/billing/fakeBilling';
 import { UNRESTRICTED_EXACT_ALARMS } from '../src/services/exactAlarms';
 import type { Services } from '../src/services/services';
@@ -30,12 +30,13 @@ export function createTestServices(apiUrl?: string) {
     apiUrl: apiUrl ?? UNREACHABLE_API_URL,
     getCurrentTime: () => Date.now(),
     createId: (): string => randomUUID(),
+    hashText: async (text: string) => hash('sha256', text),
     reportError: (error: unknown) => void reportedErrors.push(error),
     getLanguageTags: () => ['en-GB'],
     openSystemSettings: () => undefined,
     playHaptic: () => undefined,
     playAlarm: () => Promise.resolve(),
-    getPhotoStore: (userId: string) => createMemoryPhotoStore(photoFiles, userId),
+    getPhotoStore: (storageKey: string) => createMemoryPhotoStore(photoFiles, storageKey),
     databaseFiles: createMemoryDatabaseFiles(),
     secureStore,
     deviceStatus: createFakeDeviceStatus(apiUrl !== undefined),

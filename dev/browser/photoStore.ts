@@ -1,8 +1,8 @@
 import type { PhotoStore } from '../../src/services/photos';
 
 /** Keeps photo files in the browser's Cache Storage. */
-export function getBrowserPhotoStore(userId: string): PhotoStore {
-  const cacheName = `photos-${userId}`;
+export function getBrowserPhotoStore(storageKey: string): PhotoStore {
+  const cacheName = `photos-${storageKey}`;
 
   async function putResponse(photoId: string, response: Response): Promise<void> {
     const cache = await caches.open(cacheName);

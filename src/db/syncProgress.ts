@@ -3,6 +3,7 @@ import { readDeviceState, writeDeviceState } from './deviceState';
 
 const CURSOR_KEY = 'syncCursor';
 const LAST_SYNCED_AT_KEY = 'lastSyncedAt';
+const USER_ID_KEY = 'syncUserId';
 
 export const INITIAL_CURSOR = '0';
 
@@ -20,4 +21,13 @@ export function readLastSyncedAt(executor: SqlExecutor): Promise<number | null> 
 
 export function writeLastSyncedAt(executor: SqlExecutor, lastSyncedAt: number): Promise<void> {
   return writeDeviceState(executor, LAST_SYNCED_AT_KEY, lastSyncedAt);
+}
+
+/** Returns the id of the server account that the cursor and the `dirty` flags refer to. */
+export function readSyncUserId(executor: SqlExecutor): Promise<string | null> {
+  return readDeviceState(executor, USER_ID_KEY);
+}
+
+export function writeSyncUserId(executor: SqlExecutor, userId: string): Promise<void> {
+  return writeDeviceState(executor, USER_ID_KEY, userId);
 }

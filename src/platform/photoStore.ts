@@ -1,8 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoStore } from '../services/photos';
 
-export function getPhotoStore(userId: string): PhotoStore {
-  const directory = new Directory(Paths.document, 'photos', userId);
+export function getPhotoStore(storageKey: string): PhotoStore {
+  const directory = new Directory(Paths.document, 'photos', storageKey);
 
   function getFile(photoId: string): File {
     return new File(directory, `${photoId}.jpg`);

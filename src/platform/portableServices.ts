@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import type { Services } from '../services/services';
 import { databaseFiles } from './databaseFiles';
@@ -11,6 +11,8 @@ import { reportError } from './reportError';
 export const portableServices = {
   getCurrentTime: (): number => Date.now(),
   createId: randomUUID,
+  hashText: (text: string): Promise<string> =>
+    digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
   getLanguageTags: (): string[] => getLocales().map(({ languageTag }) => languageTag),
   reportError,
   playHaptic,

@@ -16,6 +16,8 @@ export interface Services {
   apiUrl: string;
   getCurrentTime: () => number;
   createId: () => string;
+  /** Returns the SHA-256 digest in hexadecimal. */
+  hashText: (text: string) => Promise<string>;
   /** Receives the errors that no screen shows, and the causes of those that one does. */
   reportError: (error: unknown) => void;
   /** Returns BCP 47 tags, in the user's order of preference. */
@@ -23,7 +25,7 @@ export interface Services {
   openSystemSettings: () => void;
   playHaptic: (type: HapticType) => void;
   playAlarm: () => Promise<void>;
-  getPhotoStore: (userId: string) => PhotoStore;
+  getPhotoStore: (storageKey: string) => PhotoStore;
   databaseFiles: DatabaseFiles;
   secureStore: SecureStore;
   deviceStatus: DeviceStatus;

@@ -19,9 +19,9 @@ export function createFakePhotoPicker() {
 /** `files` holds every account's bytes by URI. A copied file's content is its source URI. */
 export function createMemoryPhotoStore(
   files: Map<string, Uint8Array<ArrayBuffer>>,
-  userId: string,
+  storageKey: string,
 ): PhotoStore {
-  const directoryUri = `file:///photos/${userId}/`;
+  const directoryUri = `file:///photos/${storageKey}/`;
   const getUri = (photoId: string) => `${directoryUri}${photoId}.jpg`;
   return {
     copyFile: async (photoId, sourceUri) => void files.set(getUri(photoId), Buffer.from(sourceUri)),

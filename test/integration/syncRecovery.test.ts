@@ -1,5 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { Client } from 'pg';
+import { signInTestAccount } from '../../dev/backend/testLogin';
 import { writeEntitlement } from '../../src/db/entitlement';
 import { findRecord } from '../../src/db/records';
 import { listRejectedRecords } from '../../src/db/syncMeta';
@@ -7,9 +8,11 @@ import { getUnsyncedCounts } from '../../src/db/unsyncedCounts';
 import { loadPhotoFile } from '../../src/lib/photos/loadPhotoFile';
 import { requestFullSync } from '../../src/lib/sync/requestSync';
 import { buildCatch, buildEntitlement } from '../builders';
+import { createTestContext } from '../createTestContext';
 import { insertRecords } from '../logFixtures';
 import { setUpTestServer } from '../sync/setUpTestServer';
 import {
+  createDevice,
   createDevicePair,
   getServerPhotoDirectory,
   insertCatch,
@@ -109,6 +112,20 @@ describe('a server restored from an older backup', () => {
     await restoreEmptyBackup(phone.user.id);
 
     await syncDevices(phone, tablet);
+
+    expect(await findRecord(tablet.database, 'catch', catchRecord.id)).toEqual(catchRecord);
+  });
+
+  it('gets the log of an account that it has lost back after a new sign-in', async () => {
+    const { phone } = await createDevicePair(getServer());
+    const { catchRecord } = await insertCatch(phone);
+    await syncDevices(phone);
+    await phone.api.delete('/account');
+
+    const credentials = await signInTestAccount(getServer().apiUrl, phone.user.email);
+    const signedInPhone = await createTestContext({ services: phone.services, credentials });
+    const tablet = await createDevice(getServer(), credentials);
+    await syncDevices(signedInPhone, tablet);
 
     expect(await findRecord(tablet.database, 'catch', catchRecord.id)).toEqual(catchRecord);
   });

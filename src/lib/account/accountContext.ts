@@ -6,8 +6,11 @@ import { migrateDatabase } from '../../db/migrate';
 import type { PhotoStore } from '../../services/photos';
 import type { Services } from '../../services/services';
 import type { Credentials } from '../auth/credentials';
+import { linkLogToUser } from '../sync/resetSyncProgress';
 import { loadSyncStore, type SyncStore } from '../sync/syncStore';
 import type { AccountEvents } from './accountEvents';
+
+const STORAGE_KEY_LENGTH = 32;
 
 /** The dependencies of every use case, for one signed-in account. */
 export interface AccountContext {
@@ -29,29 +32,41 @@ export async function openAccountContext(
 ): Promise<AccountContext> {
   const api = createApiClient(services.apiUrl);
   setBearerToken(api, token);
-  const database = await openDatabase(services, user.id);
+  const storageKey = await getStorageKey(services, user);
+  const database = await openDatabase(services, storageKey, user.id);
   return {
     user,
     services,
     i18n,
     api,
     database,
-    photoStore: services.getPhotoStore(user.id),
+    photoStore: services.getPhotoStore(storageKey),
     events: mitt<AccountEvents>(),
     syncStore: await loadSyncStore(database),
   };
 }
 
 /** The account's database must be closed. */
-export async function deleteAccountFiles(context: AccountContext): Promise<void> {
-  await context.services.databaseFiles.deleteFile(getDatabaseFileName(context.user.id));
-  await context.photoStore.deleteAllFiles();
+export async function deleteAccountFiles({
+  services,
+  user,
+  photoStore,
+}: AccountContext): Promise<void> {
+  const storageKey = await getStorageKey(services, user);
+  await services.databaseFiles.deleteFile(getDatabaseFileName(storageKey));
+  await photoStore.deleteAllFiles();
 }
 
-async function openDatabase({ databaseFiles }: Services, userId: string): Promise<Database> {
-  const database = createDatabase(await databaseFiles.openConnection(getDatabaseFileName(userId)));
+async function openDatabase(
+  { databaseFiles }: Services,
+  storageKey: string,
+  userId: string,
+): Promise<Database> {
+  const connection = await databaseFiles.openConnection(getDatabaseFileName(storageKey));
+  const database = createDatabase(connection);
   try {
     await migrateDatabase(database);
+    await database.runTransaction((transaction) => linkLogToUser(transaction, userId));
     return database;
   } catch (error) {
     await database.close();
@@ -59,6 +74,11 @@ async function openDatabase({ databaseFiles }: Services, userId: string): Promis
   }
 }
 
-function getDatabaseFileName(userId: string): string {
-  return `${userId}.db`;
+/** Names the account's files by its address, which outlives a user id lost in a server restore. */
+async function getStorageKey(services: Services, user: Credentials['user']): Promise<string> {
+  return (await services.hashText(user.email)).slice(0, STORAGE_KEY_LENGTH);
+}
+
+function getDatabaseFileName(storageKey: string): string {
+  return `${storageKey}.db`;
 }

@@ -1,11 +1,9 @@
 import { getApiErrorCode } from '../../api/errors';
 import { pullRecords, type PullPage } from '../../api/sync';
-import type { SqlExecutor } from '../../db/database';
-import { queueAllPhotoUploads } from '../../db/photoFiles';
-import { markAllRecordsDirty } from '../../db/syncMeta';
-import { INITIAL_CURSOR, readSyncCursor, writeSyncCursor } from '../../db/syncProgress';
+import { readSyncCursor, writeSyncCursor } from '../../db/syncProgress';
 import type { AccountContext } from '../account/accountContext';
 import { applyRemoteRecords } from './applyRemoteRecords';
+import { resetSyncProgress } from './resetSyncProgress';
 import { decodeRecord } from './wireRecords';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 
@@ -14,6 +12,7 @@ export async function pullChanges(context: AccountContext, signal?: AbortSignal)
     await pullPages(context, signal);
   } catch (error) {
     if (getApiErrorCode(error) !== 'stale_cursor') throw error;
+    // The server was restored from a backup.
     await context.database.runTransaction(resetSyncProgress);
     await pullPages(context, signal);
   }
@@ -40,11 +39,4 @@ async function writePage({ database, events }: AccountContext, page: PullPage): 
     return applyRemoteRecords(transaction, remoteRecords);
   });
   if (appliedCount > 0) events.emit('recordsPulled');
-}
-
-/** The server was restored from a backup, so it may lack anything that this device holds. */
-async function resetSyncProgress(transaction: SqlExecutor): Promise<void> {
-  await markAllRecordsDirty(transaction);
-  await queueAllPhotoUploads(transaction);
-  await writeSyncCursor(transaction, INITIAL_CURSOR);
 }
