@@ -11,7 +11,7 @@ export const analytics = {
     week: 'Woche',
     month: 'Monat',
     year: 'Jahr',
-    custom: 'Eigener',
+    custom: 'Frei',
     allTime: 'Gesamt',
     previous: 'Früherer Zeitraum',
     next: 'Späterer Zeitraum',

@@ -15,7 +15,7 @@ export const billing = {
   },
   benefits: {
     timers: 'Ruten-Timer auf dem Sperrbildschirm',
-    suggestions: 'Fängige Setups mit einem Tipp',
+    suggestions: 'Fängige Setups per Fingertipp',
     forecast: 'Beißprognose für sieben Tage',
     backup: 'Mit Backup, läuft auch ohne Empfang',
   },
@@ -32,9 +32,9 @@ export const billing = {
   restore: 'Wiederherstellen',
   restoreLabel: 'Käufe wiederherstellen',
   trialTerms: {
-    monthly: 'Verlängert sich ab {{date}} für {{price}} pro Monat, bis du kündigst.',
-    quarterly: 'Verlängert sich ab {{date}} für {{price}} alle 3 Monate, bis du kündigst.',
-    yearly: 'Verlängert sich ab {{date}} für {{price}} pro Jahr, bis du kündigst.',
+    monthly: 'Ab {{date}} monatlich {{price}}, bis du kündigst.',
+    quarterly: 'Ab {{date}} alle 3 Monate {{price}}, bis du kündigst.',
+    yearly: 'Ab {{date}} jährlich {{price}}, bis du kündigst.',
   },
   renewalTerms: {
     monthly: 'Verlängert sich für {{price}} pro Monat, bis du kündigst.',

@@ -7,7 +7,7 @@ export const live = {
     running: 'Läuft',
     paused: 'Pausiert',
     stopped: 'Gestoppt',
-    expired: 'Gestoppt · Zeit um',
+    expired: 'Zeit ist um',
   },
   recast: 'Werfen',
   bite: 'Biss',
@@ -45,7 +45,7 @@ export const live = {
     lastAction: 'Bei der letzten Aktion',
     now: 'Gerade eben',
     otherTime: 'Andere Zeit',
-    confirm: 'Beenden und speichern',
+    confirm: 'Abschließen',
     cancel: 'Weiterangeln',
   },
   conflict: {

@@ -48,8 +48,8 @@ export const setup = {
     apply: 'Nutzen',
     summary: '{{tackle}}: {{evidence}}',
     noTackle: 'Ohne Angabe von Rig und Köder',
-    evidence_one: '{{fish}} in {{rodHours}} Rutenstunde, aus {{sessions}}',
-    evidence_other: '{{fish}} in {{rodHours}} Rutenstunden, aus {{sessions}}',
+    evidence_one: '{{fish}} in {{rodHours}} Rutenstunde, {{sessions}}',
+    evidence_other: '{{fish}} in {{rodHours}} Rutenstunden, {{sessions}}',
     smallSample: '{{evidence}} (wenige Daten)',
   },
   rods: {

@@ -5,7 +5,7 @@ export const forecast = {
   dayDescription: '{{day}}, activité des poissons jusqu’à {{score}}',
   activityAt: 'Activité · {{time}}',
   activityNow: 'Activité actuelle',
-  label: { Low: 'Faible', Fair: 'Moyenne', Good: 'Bonne' },
+  label: { Low: 'Faible', Fair: 'Moyen', Good: 'Bon' },
   labelledScore: '{{label}} {{score}}',
   chartSummary:
     'Activité des poissons par heure. Maximale à {{time}}, avec un indice de {{score}}.',
@@ -43,7 +43,7 @@ export const forecast = {
     open: 'Voir le calcul',
     title: 'Calcul de l’activité',
     introduction:
-      'Chaque heure part de 50 sur 100. L’activité est bonne dès 70, et faible sous 40. Ce n’est qu’un guide\u00A0: les poissons ne l’ont pas lu.',
+      'Chaque heure part de 50 sur 100. L’indice est bon dès 70, et faible sous 40. Ce n’est qu’un guide\u00A0: les poissons ne l’ont pas lu.',
     condition: {
       breeze: 'De 8 à 25 km/h',
       strongWind: 'Plus de 40 km/h',

@@ -3,11 +3,11 @@ export const live = {
   emptyTitle: 'Aucune session en cours',
   emptyMessage: 'Lancez-en une depuis l’accueil, et vos minuteurs apparaîtront ici.',
   status: {
-    idle: 'Hors de l’eau',
+    idle: 'Ramenée',
     running: 'En cours',
     paused: 'En pause',
     stopped: 'Arrêté',
-    expired: 'Temps écoulé',
+    expired: 'Écoulé',
   },
   recast: 'Lancer',
   bite: 'Touche',

@@ -1,7 +1,7 @@
 export const widgets = {
   idle: 'Lancez une session pour voir vos minuteurs',
   status: {
-    idle: 'Hors de l’eau',
+    idle: 'Ramenée',
     running: 'En cours',
     paused: 'En pause',
     expired: 'Écoulé',

@@ -24,7 +24,7 @@ export const common = {
   share: 'Delen',
   undo: 'Herstel',
   unknownSpot: 'Onbekende stek',
-  biteCount_zero: 'Geen aanbeten',
+  biteCount_zero: 'Geen beet',
   biteCount_one: '{{count}} aanbeet',
   biteCount_other: '{{count}} aanbeten',
   fishCount_one: '{{count}} vis',

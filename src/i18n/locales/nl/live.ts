@@ -7,7 +7,7 @@ export const live = {
     running: 'Loopt',
     paused: 'Gepauzeerd',
     stopped: 'Gestopt',
-    expired: 'Gestopt · tijd om',
+    expired: 'Tijd is om',
   },
   recast: 'Werp in',
   bite: 'Beet',
@@ -45,7 +45,7 @@ export const live = {
     lastAction: 'Bij de laatste actie',
     now: 'Zojuist',
     otherTime: 'Andere tijd',
-    confirm: 'Beëindigen en opslaan',
+    confirm: 'Afronden',
     cancel: 'Doorvissen',
   },
   conflict: {

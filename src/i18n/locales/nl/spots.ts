@@ -47,8 +47,6 @@ export const spots = {
     fishHere: 'Hier vissen',
     forecast: 'Verwachting',
     sectors: 'Sectoren',
-    showAllSectors: 'Toon alles',
-    showFewerSectors: 'Toon minder',
     noSector: 'Geen sector',
     catchRate: '{{rate}} vis per hengeluur',
     smallSample: 'weinig gegevens',

@@ -34,9 +34,9 @@ export const billing = {
   restore: 'Przywróć',
   restoreLabel: 'Przywróć zakupy',
   trialTerms: {
-    monthly: 'Od {{date}} odnawia się co miesiąc za {{price}}, dopóki nie anulujesz.',
-    quarterly: 'Od {{date}} odnawia się co 3 miesiące za {{price}}, dopóki nie anulujesz.',
-    yearly: 'Od {{date}} odnawia się co rok za {{price}}, dopóki nie anulujesz.',
+    monthly: 'Od {{date}} co miesiąc {{price}}, dopóki nie anulujesz.',
+    quarterly: 'Od {{date}} co 3 miesiące {{price}}, dopóki nie anulujesz.',
+    yearly: 'Od {{date}} co rok {{price}}, dopóki nie anulujesz.',
   },
   renewalTerms: {
     monthly: 'Odnawia się co miesiąc za {{price}}, dopóki nie anulujesz.',

@@ -7,7 +7,7 @@ export const live = {
     running: 'Odlicza',
     paused: 'Pauza',
     stopped: 'Stop',
-    expired: 'Stop · czas minął',
+    expired: 'Czas minął',
   },
   recast: 'Przerzuć',
   bite: 'Branie',

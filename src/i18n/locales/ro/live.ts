@@ -3,15 +3,15 @@ export const live = {
   emptyTitle: 'Nicio partidă în desfășurare',
   emptyMessage: 'Începe una din Acasă, iar cronometrele lansetelor vor apărea aici.',
   status: {
-    idle: 'Scoasă din apă',
+    idle: 'Pe mal',
     running: 'În apă',
     paused: 'În pauză',
     stopped: 'Oprit',
     expired: 'Timp expirat',
   },
-  recast: 'Aruncă',
+  recast: 'Reia',
   bite: 'Trăsătură',
-  catch: 'Captură',
+  catch: 'Pește',
   commandLabels: {
     start: 'Pornește: {{rodName}}',
     pause: 'Pauză: {{rodName}}',

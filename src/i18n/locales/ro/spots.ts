@@ -47,8 +47,6 @@ export const spots = {
     fishHere: 'Pescuiește aici',
     forecast: 'Prognoză',
     sectors: 'Sectoare',
-    showAllSectors: 'Arată tot',
-    showFewerSectors: 'Arată mai puțin',
     noSector: 'Fără sector',
     catchRate: '{{rate}} pești/oră-lansetă',
     smallSample: 'puține date',

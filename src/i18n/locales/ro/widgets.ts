@@ -1,7 +1,7 @@
 export const widgets = {
   idle: 'Începe o partidă ca să vezi cronometrele',
   status: {
-    idle: 'Scoasă din apă',
+    idle: 'Pe mal',
     running: 'În apă',
     paused: 'În pauză',
     expired: 'Expirat',
