@@ -32,8 +32,8 @@ export function CatchDetailView({ detail }: { detail: CatchDetail }): ReactEleme
   return (
     <ScreenContainer edges={['bottom']} isScrollable={false} isPadded={false}>
       <HeroHeader
-        title={formatSpecies(catchRecord.species)}
-        subtitle={formatWeight(catchRecord.weightKg)}
+        title={formatWeight(catchRecord.weightKg)}
+        subtitle={formatSpecies(catchRecord.species)}
         isCollapsed={hero.isCollapsed}
         hasShade={photos.length > 0}
         actions={<CatchActions detail={detail} />}
