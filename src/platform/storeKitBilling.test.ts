@@ -2,12 +2,18 @@ import { NOW } from '../../test/builders';
 import { DAY_MS } from '../domain/time';
 import {
   createStoreKitBilling,
+  RENEWAL_TIMEOUT_MS,
   type StoreKitModule,
   type StoreTransaction,
 } from './storeKitBilling';
 
 const PRODUCT = { displayPrice: '€3.99', price: 3.99, currencyCode: 'EUR', isTrialEligible: true };
-const TRANSACTION = { purchasedAt: NOW - DAY_MS, expiresAt: NOW + DAY_MS, isTrial: false };
+const TRANSACTION = {
+  purchasedAt: NOW - DAY_MS,
+  expiresAt: NOW + DAY_MS,
+  isTrial: false,
+  isRenewalExpected: false,
+};
 
 function createFakeStoreKit(transactions: Record<string, StoreTransaction> = {}): StoreKitModule {
   return {
@@ -52,6 +58,26 @@ it.each([
   const entitlement = await createStoreKitBilling(storeKit).getEntitlement();
 
   expect(entitlement).toEqual({ status, plan: 'yearly', expiresAt });
+});
+
+describe('an expected renewal that the device has not received', () => {
+  const billing = createStoreKitBilling(
+    createFakeStoreKit({
+      'bankstick.monthly': { ...TRANSACTION, expiresAt: NOW, isRenewalExpected: true },
+    }),
+  );
+
+  it('rejects instead of reporting an expiry', async () => {
+    jest.setSystemTime(NOW + RENEWAL_TIMEOUT_MS - 1);
+
+    await expect(billing.getEntitlement()).rejects.toThrow('has not delivered the renewal');
+  });
+
+  it('counts as expired after the renewal timeout', async () => {
+    jest.setSystemTime(NOW + RENEWAL_TIMEOUT_MS);
+
+    expect(await billing.getEntitlement()).toMatchObject({ status: 'expired' });
+  });
 });
 
 it('follows the latest purchase after a change of plan', async () => {

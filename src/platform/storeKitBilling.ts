@@ -1,16 +1,22 @@
 import { Linking } from 'react-native';
 
 import type { Entitlement, PlanId } from '../domain/access';
+import { DAY_MS } from '../domain/time';
 import type { Billing, Plan, PurchaseResult } from '../services/billing';
 
 const PLAN_IDS: PlanId[] = ['monthly', 'quarterly', 'yearly'];
 const SUBSCRIPTION_MANAGEMENT_URL = 'https://apps.apple.com/account/subscriptions';
+
+/** Covers a long trip with no network. After it, a renewal that has not arrived counts as expiry. */
+export const RENEWAL_TIMEOUT_MS = 14 * DAY_MS;
 
 /** Instants are epoch milliseconds. `expiresAt` accounts for a refund or a grace period. */
 export interface StoreTransaction {
   purchasedAt: number;
   expiresAt: number;
   isTrial: boolean;
+  /** False once the device knows of a cancellation, a failed payment or a refund. */
+  isRenewalExpected: boolean;
 }
 
 /** Implemented in modules/store-kit. */
@@ -23,6 +29,16 @@ export interface StoreKitModule {
 
 function getProductId(planId: PlanId): string {
   return `bankstick.${planId}`;
+}
+
+/** Throws while the status is unknown, so that the caller keeps the last entitlement. */
+function getStatus(transaction: StoreTransaction, now: number): Entitlement['status'] {
+  const { expiresAt, isTrial, isRenewalExpected } = transaction;
+  if (now < expiresAt) return isTrial ? 'trial' : 'active';
+  if (isRenewalExpected && now < expiresAt + RENEWAL_TIMEOUT_MS) {
+    throw new Error(`StoreKit has not delivered the renewal due at expiresAt ${expiresAt}`);
+  }
+  return 'expired';
 }
 
 /** The plans share one subscription group, so the latest purchase supersedes the others. */
@@ -38,9 +54,8 @@ async function readEntitlement(storeKit: StoreKitModule): Promise<Entitlement | 
     .sort((first, second) => second.purchasedAt - first.purchasedAt);
   if (!latestTransaction) return null;
 
-  const { plan, expiresAt, isTrial } = latestTransaction;
-  if (expiresAt <= Date.now()) return { status: 'expired', plan, expiresAt };
-  return { status: isTrial ? 'trial' : 'active', plan, expiresAt };
+  const { plan, expiresAt } = latestTransaction;
+  return { status: getStatus(latestTransaction, Date.now()), plan, expiresAt };
 }
 
 export function createStoreKitBilling(storeKit: StoreKitModule): Billing {
