@@ -5,6 +5,7 @@ import { MINUTE_MS } from '../../src/domain/time';
 import type { AlertResponse } from '../../src/services/notifier';
 import type { PermissionStatus } from '../../src/services/permissions';
 import { buildRodPlan, buildSessionDraft, buildSpot, NOW } from '../builders';
+import { typeText } from '../catchScreens';
 import { advanceTime, createTestApp, killApp } from '../createTestApp';
 import { insertRecords, startTestSession } from '../logFixtures';
 import { pressButton } from '../screenActions';
@@ -26,6 +27,7 @@ async function launchWithOneMinuteLeft(permissionStatus: PermissionStatus = 'gra
 
   return {
     ...app,
+    rod,
     playAlarmSpy,
     sendResponse,
     listCasts: () => listSessionCasts(app.context.database, session.id),
@@ -78,6 +80,37 @@ describe('a notification', () => {
 
     expect(screen).toHavePathname('/session/live');
   });
+
+  it('opens Live Session when it launches the app', async () => {
+    const { services, rod, launchApp } = await launchWithOneMinuteLeft();
+    await killApp();
+    services.notifier.subscribeToResponses = (listener) => {
+      listener({ responseId: 'response', rodId: rod.id, action: 'open' });
+      return jest.fn();
+    };
+
+    await launchApp();
+
+    expect(screen).toHavePathname('/session/live');
+  });
+
+  it.each(['Catch on Left', 'Continue the unsaved catch'])(
+    'that interrupts Catch Entry returns to the same form after "%s"',
+    async (buttonName) => {
+      const { sendResponse } = await launchWithOneMinuteLeft();
+      await sendResponse('open');
+      await pressButton('Catch on Left');
+      await typeText('Weight in kg', '12.4');
+      await sendResponse('recast');
+
+      await pressButton(buttonName);
+
+      expect(screen.getByLabelText('Weight in kg')).toHaveDisplayValue('12.4');
+      expect(
+        screen.getAllByLabelText('Weight in kg', { includeHiddenElements: true }),
+      ).toHaveLength(1);
+    },
+  );
 
   it('recasts once when its Recast action is delivered twice', async () => {
     const { sendResponse, listCasts } = await launchWithOneMinuteLeft();

@@ -1,19 +1,19 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useOpenCatchForm } from '../../hooks/useOpenCatchForm';
 import { useIsSessionEditable } from '../../hooks/useSessionDetail';
 import { deleteCatch } from '../../lib/catches/catchChanges';
 import type { CatchDetail } from '../../lib/catches/findCatchDetail';
 import { buildCatchCard } from '../../lib/sharing/buildCatchCard';
 import { IconButton } from '../common/IconButton';
 import { ShareButtons } from '../sharing/ShareButtons';
-import { getCatchFormHref } from './catchFormHref';
 
 /** The buttons in the catch screen's header. */
 export function CatchActions({ detail }: { detail: CatchDetail }): ReactElement {
   const { t } = useTranslation();
+  const openCatchForm = useOpenCatchForm();
   const { id } = detail.catchRecord;
   const isEditable = useIsSessionEditable(detail.sessionSummary);
   const goBack = useGoBack();
@@ -30,7 +30,7 @@ export function CatchActions({ detail }: { detail: CatchDetail }): ReactElement 
         <IconButton
           icon="create-outline"
           label={t('catches.editTitle')}
-          onPress={() => router.navigate(getCatchFormHref({ type: 'catch', id }))}
+          onPress={() => openCatchForm({ type: 'catch', id })}
         />
       )}
       {isEditable && (

@@ -1,18 +1,18 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CatchFormValues } from '../../domain/catchForm';
 import { parseWeightInput } from '../../domain/weightInput';
 import { useCatchDrafts } from '../../hooks/useCatchQueries';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useOpenCatchForm } from '../../hooks/useOpenCatchForm';
 import { joinParts } from '../../i18n/formats/joinParts';
 import type { Formatter } from '../../i18n/formatter';
 import { Notice } from '../common/Notice';
-import { getCatchFormHref } from './catchFormHref';
 
 /** Leads back to each catch form that an app kill interrupted. */
 export function UnsavedCatchNotices(): ReactNode {
   const { t } = useTranslation();
+  const openCatchForm = useOpenCatchForm();
   const formatter = useFormatter();
   const { data: drafts } = useCatchDrafts();
 
@@ -26,7 +26,7 @@ export function UnsavedCatchNotices(): ReactNode {
       action={{
         label: t('catches.draft.resume'),
         'aria-label': t('catches.draft.resumeLabel'),
-        onPress: () => router.navigate(getCatchFormHref(target)),
+        onPress: () => openCatchForm(target),
       }}
     />
   ));

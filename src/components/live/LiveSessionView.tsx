@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { MAX_ROD_COUNT } from '../../domain/limits';
 import type { Rod } from '../../domain/records';
+import { useOpenCatchForm } from '../../hooks/useOpenCatchForm';
 import { useRodControls } from '../../hooks/useRodControls';
 import type { LiveSession } from '../../lib/session/liveSessions';
 import { AlertPermissionNotice } from '../alerts/AlertPermissionNotice';
@@ -22,11 +22,12 @@ const PANEL_CLEARANCE = 88;
 
 export function LiveSessionView({ liveSession }: { liveSession: LiveSession }): ReactElement {
   const { sendCommand, recentBite, recentTimerChange, clearResult } = useRodControls();
+  const openCatchForm = useOpenCatchForm();
   const [editedRod, setEditedRod] = useState<Rod | null>(null);
 
   function openCatchEntry(rod: Rod): void {
     clearResult();
-    router.navigate({ pathname: '/catch/new', params: { rodId: rod.id } });
+    openCatchForm({ type: 'rod', id: rod.id });
   }
 
   return (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Bite } from '../../domain/records';
@@ -6,8 +5,8 @@ import type { SessionDetail } from '../../domain/sessionDetail';
 import { useBiteForm } from '../../hooks/useBiteForm';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
+import { useOpenCatchForm } from '../../hooks/useOpenCatchForm';
 import { deleteBite } from '../../lib/catches/biteChanges';
-import { getCatchFormHref } from '../catch/catchFormHref';
 import { EventTimeField } from '../catch/EventTimeField';
 import { RodField } from '../catch/RodField';
 import { BottomSheet } from '../common/BottomSheet';
@@ -28,6 +27,7 @@ interface BiteSheetProps {
 
 export function BiteSheet({ detail, bite, initialRodId, onClose }: BiteSheetProps): ReactElement {
   const { t } = useTranslation();
+  const openCatchForm = useOpenCatchForm();
   const { session, rods } = detail;
   const form = useBiteForm({ session, bite, initialRodId, onSaved: onClose });
   const { input, changeInput } = form;
@@ -41,7 +41,7 @@ export function BiteSheet({ detail, bite, initialRodId, onClose }: BiteSheetProp
   function openCatchEntry(biteId: string): void {
     confirmDiscard(() => {
       onClose();
-      router.navigate(getCatchFormHref({ type: 'bite', id: biteId }));
+      openCatchForm({ type: 'bite', id: biteId });
     });
   }
 

@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import type { SessionDetail } from '../../domain/sessionDetail';
+import { useOpenCatchForm } from '../../hooks/useOpenCatchForm';
 import { useIsSessionEditable } from '../../hooks/useSessionDetail';
-import { getCatchFormHref } from '../catch/catchFormHref';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 import { TextButton } from '../common/TextButton';
@@ -14,6 +13,7 @@ import { BiteSheet } from './BiteSheet';
 /** The timeline's heading, its Add buttons and its empty state. */
 export function TimelineHeader({ detail }: { detail: SessionDetail }): ReactElement {
   const { t } = useTranslation();
+  const openCatchForm = useOpenCatchForm();
   const { session, rods, bites, catches } = detail;
   const isEditable = useIsSessionEditable(session);
   const [isBiteSheetOpen, setIsBiteSheetOpen] = useState(false);
@@ -34,7 +34,7 @@ export function TimelineHeader({ detail }: { detail: SessionDetail }): ReactElem
             />
             <TextButton
               label={t('sessionDetail.timeline.addCatch')}
-              onPress={() => router.navigate(getCatchFormHref({ type: 'session', id: session.id }))}
+              onPress={() => openCatchForm({ type: 'session', id: session.id })}
             />
           </View>
         )}
