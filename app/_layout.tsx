@@ -10,6 +10,9 @@ export const unstable_settings = { anchor: '(tabs)' };
 // A native modal would cover the in-app alert banner, so these screens only animate like one.
 const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
+// From iOS 26, a drag to the right anywhere on a screen goes back, even on a chart or a map.
+const DRAGGABLE_CONTENT_OPTIONS = { fullScreenGestureEnabled: false };
+
 export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
@@ -33,11 +36,11 @@ function RootStack(): ReactElement {
           <Stack.Screen name="catch/new" options={MODAL_OPTIONS} />
           <Stack.Screen name="catch/[id]" />
           <Stack.Screen name="catch/edit" options={MODAL_OPTIONS} />
-          <Stack.Screen name="forecast" />
+          <Stack.Screen name="forecast" options={DRAGGABLE_CONTENT_OPTIONS} />
           <Stack.Screen name="spot/[id]" />
           <Stack.Screen name="spot/new" options={MODAL_OPTIONS} />
           <Stack.Screen name="spot/edit" options={MODAL_OPTIONS} />
-          <Stack.Screen name="spot/pick" />
+          <Stack.Screen name="spot/pick" options={DRAGGABLE_CONTENT_OPTIONS} />
           <Stack.Screen name="settings/index" />
           <Stack.Screen name="settings/sign-in" />
           <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
