@@ -19,6 +19,10 @@ const VARIANT_COLORS: Partial<Record<TextVariant, string>> = {
   axis: colors.textSecondary,
 };
 
+// Pixel rounding can leave a text box just short of its lineHeight. No font size then fits, and iOS
+// draws text with adjustsFontSizeToFit at 4 pt.
+const ROUNDING_TOLERANCE = 0.1;
+
 /** Large type is legible already, so it follows the system text size less than body text does. */
 function getMaxFontScale(variant: TextVariant): number {
   return typography[variant].fontSize >= typography.figure.fontSize ? 1.25 : 2;
@@ -35,7 +39,15 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[typography[variant], { color, textAlign: align }, isTabular && styles.tabular, style]}
+      style={[
+        typography[variant],
+        { color, textAlign: align },
+        isTabular && styles.tabular,
+        textProps.adjustsFontSizeToFit && {
+          minHeight: typography[variant].lineHeight + ROUNDING_TOLERANCE,
+        },
+        style,
+      ]}
       {...textProps}
     />
   );
