@@ -26,6 +26,7 @@ export function PhotoImage({
         <Image
           source={{ uri: photoFile.uri }}
           recyclingKey={photoId}
+          accessible={label !== undefined}
           alt={label}
           contentFit={contentFit}
           style={StyleSheet.absoluteFill}
