@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
@@ -26,7 +27,7 @@ export class CodeRateLimiter {
   /** Counts one request, and throws `rate_limited` when either limit is exceeded. */
   async countRequest(email: string, ipAddress: string): Promise<void> {
     try {
-      await this.ipLimiter.consume(ipAddress);
+      await this.ipLimiter.consume(getIpKey(ipAddress));
       await this.emailLimiter.consume(email);
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) {
@@ -41,6 +42,18 @@ export class CodeRateLimiter {
   async refundRequest(email: string): Promise<void> {
     await this.emailLimiter.reward(email);
   }
+}
+
+/** Reduces an IPv6 address to its /64 prefix, because one host can use every address in that. */
+function getIpKey(ipAddress: string): string {
+  if (!ipaddr.isValid(ipAddress)) {
+    return ipAddress;
+  }
+  // process() converts the IPv4-mapped addresses that a dual-stack listener reports to IPv4.
+  const address = ipaddr.process(ipAddress);
+  return address.kind() === 'ipv6'
+    ? address.toNormalizedString().split(':', 4).join(':')
+    : address.toString();
 }
 
 function createLimiter(pool: Pool, keyPrefix: string, points: number): RateLimiterPostgres {

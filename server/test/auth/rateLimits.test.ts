@@ -29,6 +29,20 @@ it('limits code requests from one IP address across e-mail addresses', async () 
   expectError(await requestCode(generateEmail(), '192.0.2.3'), 429, 'rate_limited');
 });
 
+it('limits code requests from one IPv6 /64 network', async () => {
+  await requestCode(generateEmail(), '2001:db8:0:1::1').expect(204);
+  await requestCode(generateEmail(), '2001:db8:0:1::2').expect(204);
+
+  expectError(await requestCode(generateEmail(), '2001:db8:0:1::3'), 429, 'rate_limited');
+});
+
+it('counts IPv4-mapped addresses separately', async () => {
+  await requestCode(generateEmail(), '::ffff:192.0.2.5').expect(204);
+  await requestCode(generateEmail(), '::ffff:192.0.2.5').expect(204);
+
+  await requestCode(generateEmail(), '::ffff:192.0.2.6').expect(204);
+});
+
 it('states the rest of the one-hour window in Retry-After', async () => {
   const email = generateEmail();
   await requestCode(email, '192.0.2.4');
