@@ -5,8 +5,10 @@ export const idSchema = z
   .string()
   .regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'must be a lower-case UUID');
 
+/** ISO 8601 allows any number of fractional digits, so the length needs a limit of its own. */
 export const instantSchema = z.iso
   .datetime({ offset: true })
+  .max('YYYY-MM-DDThh:mm:ss.sssssssss+hh:mm'.length)
   .refine((instant) => instant >= '1900' && instant < '3000', 'year must be between 1900 and 2999');
 
 export function createTextSchema(maxLength: number): z.ZodString {

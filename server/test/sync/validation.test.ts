@@ -15,6 +15,8 @@ import { startTestServer } from '../support/testServer.js';
 const server = await startTestServer();
 afterAll(server.stop);
 
+const OVERLONG_INSTANT = `2026-06-01T05:00:00.${'0'.repeat(1000)}Z`;
+
 describe('a valid record', () => {
   it.each<RecordType>([
     'spot',
@@ -92,6 +94,7 @@ describe('an invalid record', () => {
     ['the tombstone version', { ...buildRecord('rod'), version: TOMBSTONE_VERSION }, 'version'],
     ['30 February', { ...buildRecord('rod'), updatedAt: '2026-02-30T00:00:00Z' }, 'updatedAt'],
     ['year 0', { ...buildRecord('rod'), updatedAt: '0000-01-01T00:00:00Z' }, 'updatedAt'],
+    ['an overlong instant', buildRecord('bite', { at: OVERLONG_INSTANT }), 'data.at'],
     ['null data without deleted', { ...buildRecord('rod'), data: null }, 'data'],
     ['deleted and data', { ...buildRecord('rod'), deleted: true }, 'data'],
   ])('is rejected with a reason when it has %s', async (_name, record, reasonPart) => {
