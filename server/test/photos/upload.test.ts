@@ -65,7 +65,9 @@ describe('an invalid upload', () => {
     ['an SVG', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
     ['a truncated JPEG', SMALL_JPEG.subarray(0, -10)],
   ])('is refused when the file is %s', async (_name, content) => {
-    expectError(await account.uploadPhoto(randomUUID(), content), 415, 'invalid_image');
+    const response = await account.uploadPhoto(randomUUID(), content);
+
+    expectError(response, 415, 'invalid_image', 'JPEG, PNG or WebP');
   });
 
   it('is refused above 10 MiB', async () => {
