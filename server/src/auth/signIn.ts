@@ -25,7 +25,9 @@ export async function sendCode(
   const code = generateCode(email);
   try {
     await mailer.sendMail({ to: email, ...buildSignInMail(code, locale) });
-  } catch (cause) {
+  } catch (error) {
+    // The cause is logged, and an SMTP refusal quotes the address.
+    const cause = new Error(String(error).replaceAll(email, 'recipient'));
     throw new ApiError('mail_unavailable', 'The SMTP server did not accept the mail', { cause });
   }
   await replaceCode(pool, email, hashCode(email, code));

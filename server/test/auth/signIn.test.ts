@@ -1,5 +1,5 @@
 import type { Test } from 'supertest';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 
 import { expectError } from '../support/expectError.js';
 import { createAccount, generateEmail } from '../support/testAccount.js';
@@ -53,6 +53,17 @@ describe('POST /auth/code', () => {
     const unknown = await server.api.post('/auth/code').send({ email: generateEmail() });
 
     expect([known.status, known.text]).toEqual([unknown.status, unknown.text]);
+  });
+
+  it('logs an SMTP refusal without the address', async () => {
+    const email = generateEmail();
+    const refusal = new Error(`550 <${email}>: mailbox unavailable`);
+    vi.spyOn(server.dependencies.mailer, 'sendMail').mockRejectedValueOnce(refusal);
+
+    await server.api.post('/auth/code').send({ email }).expect(503);
+
+    expect(server.logLines.join()).toContain('mailbox unavailable');
+    expect(server.logLines.join()).not.toContain(email);
   });
 
   it.each(['angler', 'a@example.test, b@example.test', 'a@example.test\r\nBcc: b@example.test', 7])(

@@ -69,6 +69,7 @@ describe('the exact position', () => {
   it('is not logged', async () => {
     await api.get('/weather').query(QUERY);
 
+    await expect.poll(() => server.logLines.join()).toContain('/weather');
     expect(server.logLines.join()).not.toContain(String(QUERY.lat));
   });
 });
