@@ -6,7 +6,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useLogMutation } from '../../hooks/useLogMutation';
 import type { RecentBite } from '../../hooks/useRodControls';
 import { joinParts } from '../../i18n/formats/joinParts';
-import { setBiteOutcome, undoBite } from '../../lib/session/followUpActions';
+import { deleteBite, updateBite } from '../../lib/catches/biteChanges';
 import { Button } from '../common/Button';
 import { BottomPanel } from './BottomPanel';
 
@@ -18,11 +18,11 @@ interface BitePanelProps extends RecentBite {
 export function BitePanel({ rod, bite, onReelIn, onClose }: BitePanelProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
-  const undo = useLogMutation(undoBite);
-  const outcomeChange = useLogMutation(setBiteOutcome);
+  const undo = useLogMutation(deleteBite);
+  const outcomeChange = useLogMutation(updateBite);
 
   function saveOutcome(outcome: 'missed' | 'lost'): void {
-    outcomeChange.mutate({ biteId: bite.id, outcome }, { onSuccess: onClose });
+    outcomeChange.mutate({ biteId: bite.id, changes: { outcome } }, { onSuccess: onClose });
   }
 
   const actions = [

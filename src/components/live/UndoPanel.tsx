@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLogMutation } from '../../hooks/useLogMutation';
 import type { RecentTimerChange } from '../../hooks/useRodControls';
-import { undoTimerChange } from '../../lib/session/followUpActions';
+import { undoTimerChange } from '../../lib/session/undoTimerChange';
 import { BottomPanel } from './BottomPanel';
 
 interface UndoPanelProps extends RecentTimerChange {

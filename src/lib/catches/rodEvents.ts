@@ -60,7 +60,8 @@ export async function findAttachableBite(
   const bite = await findLatestBite(executor, rod, at);
   const recentCasts = await listRecentCasts(executor, rod.id, at);
   const recentCastIds = recentCasts.map(({ id }) => id);
-  return bite !== null && canAttachCatch(bite, recentCastIds, at) ? bite : null;
+  if (bite === null || !canAttachCatch(bite, recentCastIds, at)) return null;
+  return (await hasCatch(executor, bite)) ? null : bite;
 }
 
 /** Saves `bite` as landed, together with a catch that takes its time and cast. */
@@ -93,7 +94,7 @@ export function assertCatchDetails({ weightKg, lengthCm }: CatchDetails): void {
   if (lengthCm !== null) assertInRange('lengthCm', lengthCm, LENGTH_CM_RANGE);
 }
 
-/** Reads the catches, because a sync conflict can leave `outcome` out of step with them. */
+/** Reads the catches, because a sync conflict can leave `outcome` inconsistent with them. */
 export async function hasCatch(executor: SqlExecutor, bite: Bite): Promise<boolean> {
   const catches = await listSessionCatches(executor, bite.sessionId);
   return catches.some(({ biteId }) => biteId === bite.id);

@@ -1,5 +1,6 @@
 import { NOW } from '../../../test/builders';
 import { createRunningSession, FIVE_MINUTES_LATER } from '../../../test/createRunningSession';
+import { insertRecords } from '../../../test/logFixtures';
 import { endSession } from './endSession';
 
 it('replaces the open cast on a recast', async () => {
@@ -60,4 +61,15 @@ it('leaves the timer running on a bite', async () => {
   await sendCommand('bite');
 
   expect(await readRod()).toEqual(rod);
+});
+
+it('attaches no second catch to a bite whose outcome a sync conflict has reset', async () => {
+  const { context, sendCatch, listBites } = await createRunningSession();
+  await sendCatch();
+  const [bite] = await listBites();
+  await insertRecords(context, { bite: [{ ...bite, outcome: null }] });
+
+  await sendCatch();
+
+  expect(await listBites()).toHaveLength(2);
 });

@@ -11,9 +11,9 @@ import { createCatch, deleteCatch, updateCatch } from '../../../src/lib/catches/
 import { applyRodCommand } from '../../../src/lib/session/applyRodCommand';
 import { changeRodSetup } from '../../../src/lib/session/changeRodSetup';
 import { endSession } from '../../../src/lib/session/endSession';
-import { undoTimerChange } from '../../../src/lib/session/followUpActions';
 import { deleteSession, updateSession } from '../../../src/lib/session/sessionChanges';
 import { startSession } from '../../../src/lib/session/startSession';
+import { undoTimerChange } from '../../../src/lib/session/undoTimerChange';
 import { updateSettings } from '../../../src/lib/settings/updateSettings';
 import { createSpot, deleteSpot } from '../../../src/lib/spots/spotChanges';
 import { buildRodPlan, buildSessionDraft } from '../../builders';
