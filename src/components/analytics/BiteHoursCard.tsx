@@ -8,13 +8,9 @@ import {
 } from '../../domain/analytics/bestHours';
 import type { BiteSample } from '../../domain/analytics/report';
 import { useFormatter } from '../../hooks/useFormatter';
-import {
-  formatBestHours,
-  formatHour,
-  formatRate,
-  formatSample,
-} from '../../i18n/formats/analyticsFormats';
+import { formatBestHours, formatHour, formatRate } from '../../i18n/formats/analyticsFormats';
 import { joinParts } from '../../i18n/formats/joinParts';
+import { formatSample } from '../../i18n/formats/setupFormats';
 import type { Formatter } from '../../i18n/formatter';
 import { AppText } from '../common/AppText';
 import { ChipGroup } from '../common/ChipGroup';

@@ -8,7 +8,8 @@ import {
   type SetupSample,
 } from '../../domain/setupRanking';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatRate, formatSample } from '../../i18n/formats/analyticsFormats';
+import { formatRate } from '../../i18n/formats/analyticsFormats';
+import { formatSample } from '../../i18n/formats/setupFormats';
 import { RankedBar } from './RankedBar';
 
 interface CatchRateBarsProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TOP_COUNT, type SetupTotals } from '../../domain/analytics/report';
-import { formatTackle } from '../../i18n/formats/analyticsFormats';
+import { formatTackle } from '../../i18n/formats/setupFormats';
 import { CatchRateBars } from './CatchRateBars';
 import { ReportCard } from './ReportCard';
 

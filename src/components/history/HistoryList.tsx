@@ -32,7 +32,7 @@ export function HistoryList({ query, emptyState }: HistoryListProps): ReactEleme
   }
 
   function renderRow({ item: row }: { item: HistoryRow }): ReactElement {
-    if (row.type === 'month') return <MonthHeader {...row.totals} />;
+    if (row.type === 'month') return <MonthHeader totals={row.totals} />;
 
     const { id } = row.summary;
     return (

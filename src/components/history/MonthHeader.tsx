@@ -5,26 +5,22 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { MonthTotals } from '../../domain/historyRows';
 import { useFormatter } from '../../hooks/useFormatter';
-import { joinParts } from '../../i18n/formats/joinParts';
+import { formatCatchTotals } from '../../i18n/formats/catchFormats';
 import { useServices } from '../../services/ServicesContext';
 import { SectionHeader } from '../common/SectionHeader';
 
-export function MonthHeader({ month, catchCount, totalWeightKg }: MonthTotals): ReactElement {
+export function MonthHeader({ totals }: { totals: MonthTotals }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatTotalWeight } = useFormatter();
+  const formatter = useFormatter();
   const { getCurrentTime } = useServices();
-  const monthStart = moment(month);
+  const monthStart = moment(totals.month);
   const isCurrentYear = monthStart.isSame(getCurrentTime(), 'year');
-  const totalsText = joinParts(
-    t('common.fishCount', { count: catchCount }),
-    formatTotalWeight(totalWeightKg),
-  );
 
   return (
     <View style={styles.header}>
       <SectionHeader
-        label={formatDate(monthStart.valueOf(), isCurrentYear ? 'month' : 'monthYear')}
-        value={catchCount > 0 ? totalsText : t('history.noFish')}
+        label={formatter.formatDate(monthStart.valueOf(), isCurrentYear ? 'month' : 'monthYear')}
+        value={formatCatchTotals(totals, formatter) ?? t('history.noFish')}
       />
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
+import { formatCatchTotals } from '../../i18n/formats/catchFormats';
 import { joinParts } from '../../i18n/formats/joinParts';
 import type { LiveSession } from '../../lib/session/liveSessions';
 import { AppText } from '../common/AppText';
@@ -10,7 +11,6 @@ import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { DepthContours } from '../common/DepthContours';
-import { formatCatchTotals } from '../live/formatCatchTotals';
 import { SessionClock } from '../live/SessionClock';
 import { RodTimerRow } from '../rod/RodTimerRow';
 

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
+import { formatCatchTotals } from '../../i18n/formats/catchFormats';
 import { PART_SEPARATOR } from '../../i18n/formats/joinParts';
 import type { LiveSession } from '../../lib/session/liveSessions';
 import { Button } from '../common/Button';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { EndSessionSheet } from './EndSessionSheet';
-import { formatCatchTotals } from './formatCatchTotals';
 import { SessionClock } from './SessionClock';
 
 export function LiveSessionHeader({ liveSession }: { liveSession: LiveSession }): ReactElement {

@@ -12,7 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
 import type { CatchPhoto } from '../../domain/sessionTimeline';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatCatchTitle } from '../catch/formatCatchTitle';
+import { formatCatchTitle } from '../../i18n/formats/catchFormats';
 import { PhotoViewerControls } from './PhotoViewerControls';
 import { ZoomablePhoto } from './ZoomablePhoto';
 

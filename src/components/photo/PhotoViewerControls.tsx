@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants/theme';
 import type { CatchPhoto } from '../../domain/sessionTimeline';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatCatchTitle } from '../catch/formatCatchTitle';
+import { formatCatchTitle } from '../../i18n/formats/catchFormats';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { ScreenHeader } from '../common/ScreenHeader';

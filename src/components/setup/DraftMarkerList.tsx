@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MarkerPlan } from '../../domain/records';
 import { useFormatter } from '../../hooks/useFormatter';
-import { joinParts } from '../../i18n/formats/joinParts';
+import { formatMarkerDetails } from '../../i18n/formats/setupFormats';
 import { Badge } from '../common/Badge';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
@@ -16,7 +16,7 @@ interface DraftMarkerListProps {
 
 export function DraftMarkerList({ markers, onEdit }: DraftMarkerListProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDepth, formatDistance, formatNumber } = useFormatter();
+  const formatter = useFormatter();
 
   return (
     <>
@@ -25,14 +25,10 @@ export function DraftMarkerList({ markers, onEdit }: DraftMarkerListProps): Reac
         {sortMarkers(markers).map((marker, markerIndex) => (
           <ListRow
             key={marker.id}
-            leading={<Badge tone="accent" label={formatNumber(markerIndex + 1)} />}
+            leading={<Badge tone="accent" label={formatter.formatNumber(markerIndex + 1)} />}
             title={marker.label}
-            subtitle={joinParts(
-              marker.depthM !== null &&
-                t('setup.markers.depthSummary', { depth: formatDepth(marker.depthM) }),
-              marker.feature,
-            )}
-            value={formatDistance(marker)}
+            subtitle={formatMarkerDetails(marker, formatter)}
+            value={formatter.formatDistance(marker)}
             hasChevron
             onPress={() => onEdit(marker.id)}
           />

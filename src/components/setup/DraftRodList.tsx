@@ -8,11 +8,11 @@ import { useChangeDraft, type DraftChange } from '../../hooks/useDraftMutations'
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRodDefaults } from '../../hooks/useRodDefaults';
 import { useSetupSuggestion } from '../../hooks/useSetupQueries';
+import { formatEvidence } from '../../i18n/formats/setupFormats';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { RodDot } from '../common/RodDot';
 import { SectionHeader } from '../common/SectionHeader';
-import { formatEvidence } from './formatEvidence';
 import { RodEditorSheet } from './RodEditorSheet';
 
 export function DraftRodList({ draft }: { draft: SessionDraft }): ReactElement {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { SetupSuggestion } from '../../domain/setupSuggestion';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSetupSuggestion } from '../../hooks/useSetupQueries';
+import { formatEvidence } from '../../i18n/formats/setupFormats';
 import { Notice } from '../common/Notice';
-import { formatEvidence } from './formatEvidence';
 
 interface SuggestionBannerProps {
   spotId: string;

@@ -23,8 +23,6 @@ export interface TimeFormats {
   formatDuration: (durationMs: number) => string;
   /** "20 minutes ago" */
   formatAge: (at: number, now: number) => string;
-  /** 0 is Sunday. */
-  firstDayOfWeek: number;
 }
 
 const WHOLE_HOURS_FROM_MINUTES = 600;
@@ -64,6 +62,5 @@ export function createTimeFormats(t: TFunction, locale: Locale): TimeFormats {
     formatDayRange,
     formatDuration,
     formatAge: (at, now) => createMoment(Math.min(at, now)).from(now),
-    firstDayOfWeek: moment.localeData(momentLocale).firstDayOfWeek(),
   };
 }

@@ -1,4 +1,4 @@
-import { formatTackle } from '../../i18n/formats/analyticsFormats';
+import { formatTackle } from '../../i18n/formats/setupFormats';
 import type { Formatter } from '../../i18n/formatter';
 import type { CatchDetail } from '../catches/findCatchDetail';
 import { createImageFileName } from './fileNames';

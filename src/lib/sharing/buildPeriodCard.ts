@@ -1,8 +1,9 @@
 import { greatest } from 'd3-array';
 import { findBestHours } from '../../domain/analytics/bestHours';
 import type { AnalyticsReport } from '../../domain/analytics/report';
-import { formatBestHours, formatPeriod, formatTackle } from '../../i18n/formats/analyticsFormats';
+import { formatBestHours, formatPeriod } from '../../i18n/formats/analyticsFormats';
 import { joinParts } from '../../i18n/formats/joinParts';
+import { formatTackle } from '../../i18n/formats/setupFormats';
 import type { Formatter } from '../../i18n/formatter';
 import type { CardGraphic, CardStat, ShareCard } from './shareCard';
 

@@ -1,8 +1,8 @@
 import { sort } from 'd3-array';
 import type { Catch } from '../../domain/records';
 import type { SessionDetail } from '../../domain/sessionDetail';
-import { formatTackle } from '../../i18n/formats/analyticsFormats';
 import { joinParts } from '../../i18n/formats/joinParts';
+import { formatTackle } from '../../i18n/formats/setupFormats';
 import type { Formatter } from '../../i18n/formatter';
 import { createImageFileName } from './fileNames';
 import type { CardGraphic, CardStat, ShareCard } from './shareCard';

@@ -20,7 +20,6 @@ export const formats = {
     longDay: 'dddd D MMMM',
     dayTime: 'dd D MMM HH:mm',
     month: 'MMMM',
-    shortMonth: 'MMM',
     monthYear: 'MMMM YYYY',
     year: 'YYYY',
   },

@@ -21,7 +21,6 @@ export const formats = {
     longDay: 'dddd, D MMMM',
     dayTime: 'ddd D MMM HH:mm',
     month: 'MMMM',
-    shortMonth: 'MMM',
     monthYear: 'MMMM YYYY',
     year: 'YYYY',
   },
