@@ -2,11 +2,7 @@ import { max } from 'd3-array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/theme';
-import {
-  calculateRatePerRodHour,
-  isSmallSample,
-  type SetupSample,
-} from '../../domain/setupRanking';
+import { getCatchRate, isSmallSample, type SetupSample } from '../../domain/setupRanking';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatRate } from '../../i18n/formats/analyticsFormats';
 import { formatSample } from '../../i18n/formats/setupFormats';
@@ -15,10 +11,6 @@ import { RankedBar } from './RankedBar';
 interface CatchRateBarsProps {
   /** Highest rate first. */
   samples: readonly (SetupSample & { label: string })[];
-}
-
-function getCatchRate({ catchCount, rodHours }: SetupSample): number {
-  return calculateRatePerRodHour(catchCount, rodHours);
 }
 
 /** The accent marks the highest rate that is not a small sample. */

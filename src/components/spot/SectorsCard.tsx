@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { SectorTotals } from '../../domain/sectors';
-import { calculateRatePerRodHour, isSmallSample } from '../../domain/setupRanking';
+import { getCatchRate, isSmallSample } from '../../domain/setupRanking';
 import { useCollapsedList } from '../../hooks/useCollapsedList';
 import { useFormatter } from '../../hooks/useFormatter';
+import { formatRate } from '../../i18n/formats/analyticsFormats';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -31,13 +32,11 @@ export function SectorsCard({ sectors }: { sectors: SectorTotals[] }): ReactElem
 
 function SectorRow({ sector }: { sector: SectorTotals }): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
-  const { name, sessionCount, catchCount, rodHours, averageRating } = sector;
+  const formatter = useFormatter();
+  const { name, sessionCount, rodHours, averageRating } = sector;
 
   const evidence = joinParts(
-    t('spots.detail.catchRate', {
-      rate: formatNumber(calculateRatePerRodHour(catchCount, rodHours), 2, 2),
-    }),
+    t('spots.detail.catchRate', { rate: formatRate(getCatchRate(sector), formatter) }),
     t('common.sessionCount', { count: sessionCount }),
     isSmallSample(rodHours) && t('spots.detail.smallSample'),
   );

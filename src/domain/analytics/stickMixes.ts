@@ -1,10 +1,5 @@
 import { groups, max, sum } from 'd3-array';
-import {
-  calculateRatePerRodHour,
-  isSmallSample,
-  rankSetups,
-  type SetupSample,
-} from '../setupRanking';
+import { getCatchRate, isSmallSample, rankSetups, type SetupSample } from '../setupRanking';
 import { createGroupingKey } from '../text';
 import type { SetupTotals } from './report';
 
@@ -35,10 +30,7 @@ export function rankStickMixes(setups: readonly SetupTotals[]): StickMixTotals[]
 export function compareWithNoStick(ranking: readonly StickMixTotals[]): StickMixComparison {
   const rates = ranking
     .filter(({ rodHours }) => !isSmallSample(rodHours))
-    .map(({ stickMix, catchCount, rodHours }) => ({
-      stickMix,
-      rate: calculateRatePerRodHour(catchCount, rodHours),
-    }));
+    .map((totals) => ({ stickMix: totals.stickMix, rate: getCatchRate(totals) }));
   const bestMix = rates.find(({ stickMix }) => stickMix !== null);
   const baselineRate = rates.find(({ stickMix }) => stickMix === null)?.rate ?? 0;
   if (!bestMix?.stickMix || rates.length < 2) return { result: 'inconclusive' };
