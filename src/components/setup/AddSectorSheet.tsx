@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
 import { useAddSector } from '../../hooks/useSpotMutations';
-import { createSectorSchema } from '../../lib/setup/setupSchemas';
+import { createSectorSchema } from '../../lib/spots/spotSchema';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';

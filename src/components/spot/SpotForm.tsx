@@ -5,9 +5,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Spot } from '../../domain/records';
-import { createSpotFormSchema, type SpotFormValues, type SpotInput } from '../../domain/spotForm';
+import type { SpotFormValues, SpotInput } from '../../domain/spotForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePositionRequest } from '../../hooks/usePosition';
+import { createSpotSchema } from '../../lib/spots/spotSchema';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { ScreenContainer } from '../common/ScreenContainer';
@@ -34,7 +35,7 @@ export function SpotForm({
     control,
     handleSubmit,
     formState: { isDirty, dirtyFields },
-  } = useForm({ defaultValues, resolver: zodResolver(createSpotFormSchema(t)) });
+  } = useForm({ defaultValues, resolver: zodResolver(createSpotSchema(t)) });
 
   // A position that the device filled in is not worth a question when the form is closed.
   const hasOnlyDevicePosition =

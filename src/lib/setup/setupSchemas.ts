@@ -15,10 +15,15 @@ import {
   type MarkerPlan,
   type RodPlan,
 } from '../../domain/records';
-import { createNameSchema } from '../../domain/spotForm';
 import type { TackleField } from '../../domain/tackleOptions';
-import { normalizeOptionalText, normalizeWhitespace } from '../../domain/text';
-import { convertDistance, parseDecimal } from '../../domain/units';
+import { normalizeOptionalText } from '../../domain/text';
+import { convertDistance } from '../../domain/units';
+import {
+  createNameSchema,
+  createOptionalNumberSchema,
+  createTextSchema,
+  parseNumber,
+} from '../fieldSchemas';
 
 export type DistanceFormValues = { distance: string; distanceUnit: DistanceUnit };
 
@@ -59,36 +64,17 @@ export function createMarkerSchema(t: TFunction): z.ZodType<MarkerFields, Marker
     .object({
       label: createNameSchema(t),
       ...DISTANCE_FIELDS,
-      depthM: z
-        .string()
-        .transform((text) => (text.trim() === '' ? null : parseNumber(text)))
-        .refine(
-          (depthM) => depthM === null || isInRange(depthM, DEPTH_METRES_RANGE),
-          t('setup.validation.depth', { ...DEPTH_METRES_RANGE }),
-        ),
+      depthM: createOptionalNumberSchema(
+        DEPTH_METRES_RANGE,
+        t('setup.validation.depth', { ...DEPTH_METRES_RANGE }),
+      ),
       feature: createTextSchema(t, MAX_SETUP_TEXT_LENGTH).transform(normalizeOptionalText),
     })
     .superRefine(createDistanceCheck(t));
 }
 
-export function createSectorSchema(t: TFunction): z.ZodType<{ name: string }, { name: string }> {
-  return z.object({ name: createNameSchema(t) });
-}
-
 export function createSessionTitleSchema(t: TFunction): z.ZodType<string | null, string> {
   return createTextSchema(t, MAX_NAME_LENGTH).transform(normalizeOptionalText);
-}
-
-/** Returns NaN for text that is not a number, which then fails its field's range check. */
-function parseNumber(text: string): number {
-  return parseDecimal(text) ?? NaN;
-}
-
-function createTextSchema(t: TFunction, maxLength: number): z.ZodString {
-  return z
-    .string()
-    .overwrite(normalizeWhitespace)
-    .max(maxLength, t('setup.validation.tooLong', { maxLength }));
 }
 
 function createDistanceCheck(t: TFunction): (value: Distance, context: z.RefinementCtx) => void {

@@ -15,7 +15,6 @@ export const spots = {
     name: 'Name',
     namePlaceholder: 'See, Fluss oder Strecke',
     nameRequired: 'Gib einen Namen ein.',
-    nameTooLong: 'Verwende höchstens {{max}} Zeichen.',
     coordinates: 'Koordinaten',
     coordinatesPlaceholder: 'Koordinaten oder Kartenlink',
     coordinatesRequired: 'Nutze deinen Standort, wähle auf der Karte oder füge Koordinaten ein.',

@@ -14,7 +14,6 @@ export const spots = {
     name: 'Name',
     namePlaceholder: 'Lake, river or stretch',
     nameRequired: 'Enter a name.',
-    nameTooLong: 'Use up to {{max}} characters.',
     coordinates: 'Coordinates',
     coordinatesPlaceholder: 'Paste coordinates or a maps link',
     coordinatesRequired: 'Use your location, choose on the map, or paste coordinates.',

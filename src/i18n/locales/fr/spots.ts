@@ -15,7 +15,6 @@ export const spots = {
     name: 'Nom',
     namePlaceholder: 'Lac, rivière ou parcours',
     nameRequired: 'Saisissez un nom.',
-    nameTooLong: 'Utilisez {{max}} caractères au plus.',
     coordinates: 'Coordonnées',
     coordinatesPlaceholder: 'Coordonnées ou lien de carte',
     coordinatesRequired:

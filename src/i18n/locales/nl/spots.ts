@@ -15,7 +15,6 @@ export const spots = {
     name: 'Naam',
     namePlaceholder: 'Meer, rivier of kanaal',
     nameRequired: 'Vul een naam in.',
-    nameTooLong: 'Gebruik hoogstens {{max}} tekens.',
     coordinates: 'Coördinaten',
     coordinatesPlaceholder: 'Plak coördinaten of een kaartlink',
     coordinatesRequired: 'Gebruik je locatie, kies op de kaart of plak coördinaten.',

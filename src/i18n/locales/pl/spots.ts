@@ -15,7 +15,6 @@ export const spots = {
     name: 'Nazwa',
     namePlaceholder: 'Jezioro, rzeka lub odcinek',
     nameRequired: 'Wpisz nazwę.',
-    nameTooLong: 'Limit znaków: {{max}}.',
     coordinates: 'Współrzędne',
     coordinatesPlaceholder: 'Wklej współrzędne lub link do mapy',
     coordinatesRequired: 'Użyj lokalizacji, wskaż miejsce na mapie lub wklej współrzędne.',

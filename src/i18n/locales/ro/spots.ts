@@ -14,7 +14,6 @@ export const spots = {
     name: 'Nume',
     namePlaceholder: 'Lac, baltă sau râu',
     nameRequired: 'Introdu un nume.',
-    nameTooLong: 'Număr maxim de caractere: {{max}}.',
     coordinates: 'Coordonate',
     coordinatesPlaceholder: 'Coordonate sau link de hartă',
     coordinatesRequired: 'Folosește-ți locația, alege pe hartă sau lipește coordonate.',

@@ -1,7 +1,8 @@
-import { createI18n } from '../i18n/createI18n';
-import { createSpotFormSchema, type SpotFormValues } from './spotForm';
+import { createI18n } from '../../i18n/createI18n';
+import type { SpotFormValues } from '../../domain/spotForm';
+import { createSpotSchema } from './spotSchema';
 
-const schema = createSpotFormSchema(createI18n('en').t);
+const schema = createSpotSchema(createI18n('en').t);
 
 function parseForm(values: Partial<SpotFormValues>) {
   return schema.safeParse({
