@@ -37,8 +37,8 @@ function selectSpot(spotId: string): void {
 
 function NoSpots(): ReactElement {
   const { t } = useTranslation();
-  const requireAccess = useAccessGate();
-  const addSpot = (): void => requireAccess(() => router.navigate('/spot/new'));
+  const runWithAccess = useAccessGate();
+  const addSpot = (): void => runWithAccess(() => router.navigate('/spot/new'));
 
   return (
     <EmptyState

@@ -4,16 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordQueryView } from '../../src/components/common/RecordQueryView';
 import { SpotForm } from '../../src/components/spot/SpotForm';
-import { getSpotFormValues } from '../../src/domain/spotForm';
+import { getSpotFormValues, type SpotInput } from '../../src/domain/spotForm';
 import { useGoBack } from '../../src/hooks/useGoBack';
-import { useUpdateSpot } from '../../src/hooks/useSpotMutations';
+import { useLogMutation } from '../../src/hooks/useLogMutation';
 import { useSpotSummary } from '../../src/hooks/useSpotSummaries';
+import { updateSpot } from '../../src/lib/spots/spotChanges';
 
 export default function EditSpotScreen(): ReactElement {
   const { t } = useTranslation();
   const { spotId } = useLocalSearchParams<{ spotId: string }>();
   const spotQuery = useSpotSummary(spotId);
-  const updateMutation = useUpdateSpot(spotId);
+  const updateMutation = useLogMutation((context, input: SpotInput) =>
+    updateSpot(context, spotId, input),
+  );
   const goBack = useGoBack();
 
   return (

@@ -4,14 +4,15 @@ import type { ReactElement } from 'react';
 import { SpotForm } from '../../src/components/spot/SpotForm';
 import type { Spot } from '../../src/domain/records';
 import { BLANK_SECTOR } from '../../src/domain/spotForm';
-import { useCreateSpot } from '../../src/hooks/useSpotMutations';
+import { useLogMutation } from '../../src/hooks/useLogMutation';
+import { createSpot } from '../../src/lib/spots/spotChanges';
 
 export default function NewSpotScreen(): ReactElement {
   const { returnTo, coordinates = '' } = useLocalSearchParams<{
     returnTo?: 'session';
     coordinates?: string;
   }>();
-  const createMutation = useCreateSpot();
+  const createMutation = useLogMutation(createSpot);
 
   function leaveForm({ id, sectors: [sector] }: Spot): void {
     if (returnTo === 'session') {

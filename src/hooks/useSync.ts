@@ -6,7 +6,7 @@ import { listRejectedRecords, type RejectedRecord } from '../db/syncMeta';
 import { getUnsyncedCounts } from '../db/unsyncedCounts';
 import { SECOND_MS } from '../domain/time';
 import { canUpload } from '../lib/sync/canUpload';
-import { requestFullSync, waitForSync } from '../lib/sync/requestSync';
+import { waitForSync } from '../lib/sync/requestSync';
 import {
   getSyncNoticeStatus,
   type ConnectionState,
@@ -15,7 +15,6 @@ import {
 } from '../lib/sync/syncStatus';
 import { useAccountContext } from './useAccount';
 import { useIsOnline } from './useIsOnline';
-import { useLogMutation } from './useLogMutation';
 import { useLogQuery } from './useLogQuery';
 
 const REFRESH_TIMEOUT_MS = 4 * SECOND_MS;
@@ -49,10 +48,6 @@ export function useSyncRefresh(): { isRefreshing: boolean; onRefresh: () => void
   }
 
   return { isRefreshing, onRefresh: () => void refreshLog() };
-}
-
-export function useSyncNow(): () => void {
-  return useLogMutation(requestFullSync).mutate;
 }
 
 /** A push emits no event, so the sync state is in the key: each change of it reads again. */

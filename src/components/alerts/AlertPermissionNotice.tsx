@@ -7,7 +7,7 @@ import { Notice } from '../common/Notice';
 
 export function AlertPermissionNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const permissionRequest = useLogMutation(enableAlerts);
+  const enableMutation = useLogMutation(enableAlerts);
   if (!useAreNotificationsOff()) return null;
 
   return (
@@ -15,7 +15,7 @@ export function AlertPermissionNotice(): ReactElement | null {
       icon="notifications-off-outline"
       title={t('alerts.disabledTitle')}
       message={t('alerts.disabledMessage')}
-      action={{ label: t('alerts.enable'), onPress: () => permissionRequest.mutate() }}
+      action={{ label: t('alerts.enable'), onPress: () => enableMutation.mutate() }}
     />
   );
 }

@@ -20,17 +20,17 @@ interface CodeEntryProps {
 export function CodeEntry({ email, onSignedIn }: CodeEntryProps): ReactElement {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
-  const verification = useVerifyCode(email);
-  const errorMessage = useSignInErrorMessage(verification.error);
+  const verifyMutation = useVerifyCode(email);
+  const errorMessage = useSignInErrorMessage(verifyMutation.error);
 
   function submitCode(completeCode: string): void {
-    verification.mutate(completeCode, { onSuccess: onSignedIn });
+    verifyMutation.mutate(completeCode, { onSuccess: onSignedIn });
   }
 
   function changeCode(nextCode: string): void {
-    if (nextCode === code || verification.isPending) return;
+    if (nextCode === code || verifyMutation.isPending) return;
     setCode(nextCode);
-    verification.reset();
+    verifyMutation.reset();
     if (nextCode.length === CODE_LENGTH) submitCode(nextCode);
   }
 
@@ -41,7 +41,7 @@ export function CodeEntry({ email, onSignedIn }: CodeEntryProps): ReactElement {
       footer={
         <Button
           label={t('auth.signIn')}
-          isBusy={verification.isPending}
+          isBusy={verifyMutation.isPending}
           isDisabled={code.length < CODE_LENGTH}
           onPress={() => submitCode(code)}
         />
@@ -51,7 +51,7 @@ export function CodeEntry({ email, onSignedIn }: CodeEntryProps): ReactElement {
         {t('auth.codeTitle')}
       </AppText>
       <AppText color={colors.textSecondary}>{t('auth.codeMessage', { email })}</AppText>
-      <CodeInput code={code} hasError={verification.isError} onChange={changeCode} />
+      <CodeInput code={code} hasError={verifyMutation.isError} onChange={changeCode} />
       <FieldError message={errorMessage} />
       <ResendCodeButton email={email} onSent={() => changeCode('')} />
     </ScreenContainer>

@@ -13,7 +13,7 @@ export function AddRodButton({ liveSession }: { liveSession: LiveSession }): Rea
   const { t } = useTranslation();
   const { session, rods, markers } = liveSession;
   const rodDefaults = useRodDefaults(session.fishingType);
-  const rodAddition = useLogMutation(addRod);
+  const addMutation = useLogMutation(addRod);
   const [isEditorOpen, setIsEditorOpen] = useState(false);
 
   function closeEditor(): void {
@@ -21,7 +21,7 @@ export function AddRodButton({ liveSession }: { liveSession: LiveSession }): Rea
   }
 
   function submitRod(plan: RodPlan): void {
-    rodAddition.mutate({ sessionId: session.id, plan }, { onSuccess: closeEditor });
+    addMutation.mutate({ sessionId: session.id, plan }, { onSuccess: closeEditor });
   }
 
   return (
@@ -39,7 +39,7 @@ export function AddRodButton({ liveSession }: { liveSession: LiveSession }): Rea
           otherRods={rods}
           markers={markers}
           actions={[
-            { label: t('live.addAndCast'), isBusy: rodAddition.isPending, onSubmit: submitRod },
+            { label: t('live.addAndCast'), isBusy: addMutation.isPending, onSubmit: submitRod },
           ]}
           onClose={closeEditor}
         />

@@ -18,11 +18,11 @@ interface BitePanelProps extends RecentBite {
 export function BitePanel({ rod, bite, onReelIn, onClose }: BitePanelProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
-  const undo = useLogMutation(deleteBite);
-  const outcomeChange = useLogMutation(updateBite);
+  const undoMutation = useLogMutation(deleteBite);
+  const updateMutation = useLogMutation(updateBite);
 
   function saveOutcome(outcome: 'missed' | 'lost'): void {
-    outcomeChange.mutate({ biteId: bite.id, changes: { outcome } }, { onSuccess: onClose });
+    updateMutation.mutate({ biteId: bite.id, changes: { outcome } }, { onSuccess: onClose });
   }
 
   const actions = [
@@ -35,8 +35,8 @@ export function BitePanel({ rod, bite, onReelIn, onClose }: BitePanelProps): Rea
     <BottomPanel
       rodColour={rod.colour}
       message={joinParts(t('live.biteSaved', { rodName: rod.name }), formatTime(bite.at))}
-      isBusy={undo.isPending}
-      onUndo={() => undo.mutate(bite.id, { onSuccess: onClose })}
+      isBusy={undoMutation.isPending}
+      onUndo={() => undoMutation.mutate(bite.id, { onSuccess: onClose })}
       onClose={onClose}
     >
       <View style={styles.actions}>

@@ -19,11 +19,11 @@ export function ChangeSetupSheet({
   onClose,
 }: ChangeSetupSheetProps): ReactElement {
   const { t } = useTranslation();
-  const setupChange = useLogMutation(changeRodSetup);
-  const pendingMode = setupChange.isPending ? setupChange.variables.mode : null;
+  const changeMutation = useLogMutation(changeRodSetup);
+  const pendingMode = changeMutation.isPending ? changeMutation.variables.mode : null;
 
   function submitChange(plan: RodPlan, mode: RodSetupChange['mode']): void {
-    setupChange.mutate({ rodId: rod.id, plan, mode }, { onSuccess: onClose });
+    changeMutation.mutate({ rodId: rod.id, plan, mode }, { onSuccess: onClose });
   }
 
   return (

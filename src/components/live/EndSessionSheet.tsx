@@ -26,7 +26,7 @@ export function EndSessionSheet({
   onEnded,
 }: EndSessionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const sessionEnd = useLogMutation(endSession);
+  const endMutation = useLogMutation(endSession);
   const [openedAt] = useState(Date.now);
   const [rating, setRating] = useState(session.rating);
   const [endedAt, setEndedAt] = useState(
@@ -39,7 +39,7 @@ export function EndSessionSheet({
   }
 
   function submitEnd(): void {
-    sessionEnd.mutate({ sessionId: session.id, rating, endedAt }, { onSuccess: handleEnded });
+    endMutation.mutate({ sessionId: session.id, rating, endedAt }, { onSuccess: handleEnded });
   }
 
   return (
@@ -49,7 +49,11 @@ export function EndSessionSheet({
       footer={
         <ButtonRow>
           <Button label={t('live.end.cancel')} variant="raised" onPress={onClose} />
-          <Button label={t('live.end.confirm')} isBusy={sessionEnd.isPending} onPress={submitEnd} />
+          <Button
+            label={t('live.end.confirm')}
+            isBusy={endMutation.isPending}
+            onPress={submitEnd}
+          />
         </ButtonRow>
       }
     >

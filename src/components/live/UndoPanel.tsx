@@ -11,15 +11,15 @@ interface UndoPanelProps extends RecentTimerChange {
 
 export function UndoPanel({ type, change, onClose }: UndoPanelProps): ReactElement {
   const { t } = useTranslation();
-  const undo = useLogMutation(undoTimerChange);
+  const undoMutation = useLogMutation(undoTimerChange);
   const rod = change.previousRod;
 
   return (
     <BottomPanel
       rodColour={rod.colour}
       message={t(`live.timerChanged.${type}`, { rodName: rod.name })}
-      isBusy={undo.isPending}
-      onUndo={() => undo.mutate(change, { onSuccess: onClose })}
+      isBusy={undoMutation.isPending}
+      onUndo={() => undoMutation.mutate(change, { onSuccess: onClose })}
       onClose={onClose}
     />
   );

@@ -15,7 +15,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
   const { t } = useTranslation();
   const { email } = useAccountContext().user;
   const requestConfirmation = useConfirmation();
-  const deletion = useDeleteAccount();
+  const deleteMutation = useDeleteAccount();
 
   function handleError(error: Error): void {
     if (classifySyncError(error) !== 'signInRequired') return;
@@ -29,7 +29,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
       message: t('settings.deleteAccount.confirmMessage'),
       confirmLabel: t('settings.deleteAccount.confirm'),
       isDestructive: true,
-      onConfirm: () => deletion.mutate(undefined, { onError: handleError }),
+      onConfirm: () => deleteMutation.mutate(undefined, { onError: handleError }),
     });
   }
 
@@ -39,11 +39,11 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
       onClose={onClose}
       footer={
         <>
-          {deletion.isError && <FieldError message={t('settings.deleteAccount.failed')} />}
+          {deleteMutation.isError && <FieldError message={t('settings.deleteAccount.failed')} />}
           <Button
             label={t('settings.deleteAccount.continue')}
             variant="danger"
-            isBusy={deletion.isPending}
+            isBusy={deleteMutation.isPending}
             onPress={confirmDeletion}
           />
         </>

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
-import { useAddSector } from '../../hooks/useSpotMutations';
+import { useLogMutation } from '../../hooks/useLogMutation';
+import { addSector } from '../../lib/spots/spotChanges';
 import { createSectorSchema } from '../../lib/spots/spotSchema';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
@@ -23,7 +24,7 @@ export function AddSectorSheet({ spotId, onAdded, onClose }: AddSectorSheetProps
     defaultValues: { name: '' },
   });
   const confirmDiscard = useDiscardConfirmation(form.formState.isDirty);
-  const addMutation = useAddSector();
+  const addMutation = useLogMutation(addSector);
 
   function selectSector(sector: string): void {
     onClose();

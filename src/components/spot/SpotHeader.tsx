@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/theme';
 import { formatCoordinates } from '../../domain/coordinates';
 import type { SpotSummary } from '../../domain/spotSummary';
-import { useConfirmation } from '../../hooks/useConfirmation';
+import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { useAccessGate } from '../../hooks/useEntitlement';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useDeleteSpot } from '../../hooks/useSpotMutations';
+import { deleteSpot } from '../../lib/spots/spotChanges';
 import { IconButton } from '../common/IconButton';
 import { HeroHeader } from '../photo/HeroHeader';
 
@@ -21,25 +21,18 @@ export function SpotHeader({
 }): ReactElement {
   const { t } = useTranslation();
   const runWithAccess = useAccessGate();
-  const requestConfirmation = useConfirmation();
-  const deleteMutation = useDeleteSpot();
   const goBack = useGoBack();
+  const confirmDeletion = useConfirmedDeletion(deleteSpot, {
+    title: t('spots.detail.deleteTitle', { name: spot.name }),
+    message:
+      spot.sessionCount > 0
+        ? t('spots.detail.deleteFishedMessage', { count: spot.sessionCount })
+        : t('spots.detail.deleteMessage'),
+    onDeleted: goBack,
+  });
 
   function openEditor(): void {
     router.navigate({ pathname: '/spot/edit', params: { spotId: spot.id } });
-  }
-
-  function confirmDeletion(): void {
-    requestConfirmation({
-      title: t('spots.detail.deleteTitle', { name: spot.name }),
-      message:
-        spot.sessionCount > 0
-          ? t('spots.detail.deleteFishedMessage', { count: spot.sessionCount })
-          : t('spots.detail.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-      onConfirm: () => deleteMutation.mutate(spot.id, { onSuccess: goBack }),
-    });
   }
 
   const actions = (
@@ -54,7 +47,7 @@ export function SpotHeader({
         icon="trash-outline"
         label={t('spots.detail.delete')}
         color={colors.accent}
-        onPress={() => runWithAccess(confirmDeletion)}
+        onPress={() => runWithAccess(() => confirmDeletion(spot.id))}
       />
     </>
   );

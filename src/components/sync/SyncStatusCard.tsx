@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../constants/theme';
-import { useConnectionState, useSyncNow } from '../../hooks/useSync';
+import { useLogMutation } from '../../hooks/useLogMutation';
+import { useConnectionState } from '../../hooks/useSync';
+import { requestFullSync } from '../../lib/sync/requestSync';
 import { getSyncStatus, type SyncStatus, type UploadBacklog } from '../../lib/sync/syncStatus';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -21,7 +23,7 @@ const ICON_COLORS: Partial<Record<SyncStatus, string>> = {
 export function SyncStatusCard({ backlog }: { backlog: UploadBacklog }): ReactElement {
   const { t } = useTranslation();
   const connection = useConnectionState();
-  const syncNow = useSyncNow();
+  const syncMutation = useLogMutation(requestFullSync);
   const status = getSyncStatus(connection, backlog);
 
   return (
@@ -52,7 +54,7 @@ export function SyncStatusCard({ backlog }: { backlog: UploadBacklog }): ReactEl
           isCompact
           isBusy={connection.isRunning}
           isDisabled={!connection.isOnline}
-          onPress={syncNow}
+          onPress={() => syncMutation.mutate()}
         />
       )}
     </Card>
