@@ -3,7 +3,8 @@ import { strFromU8, unzipSync } from 'fflate';
 import { type PointerEvent, type ReactElement, useImperativeHandle, type WheelEvent } from 'react';
 
 import tileArchiveAsset from '../../assets/map/tiles.zip';
-import { clamp, projectCoordinates, TILE_SIZE } from '../../src/domain/map/projection';
+import { clamp } from '../../src/domain/limits';
+import { projectCoordinates, TILE_SIZE } from '../../src/domain/map/projection';
 import { getImagePath, getMaxTileZoom, listVisibleTiles } from '../../src/domain/map/tiles';
 import { getCoordinatesAtOffset, MAX_ZOOM, MIN_ZOOM } from '../../src/domain/map/viewport';
 import type { MapService, TileArchive, TileMapProps } from '../../src/services/maps';

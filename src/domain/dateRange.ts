@@ -16,9 +16,16 @@ export interface LocalBounds {
   localEnd: number;
 }
 
+const DAY_FORMAT = 'YYYY-MM-DD';
+
 /** Returns the calendar day of `date` in the device's time zone. */
 export function getCalendarDay(date: MomentInput): string {
-  return moment(date).format('YYYY-MM-DD');
+  return moment(date).format(DAY_FORMAT);
+}
+
+/** Returns the calendar day of the instant `at` in a record's own local time. */
+export function getLocalDay(at: number, utcOffsetMinutes: number): string {
+  return moment(at).utcOffset(utcOffsetMinutes).format(DAY_FORMAT);
 }
 
 /** Returns the instant at which `day` starts in the device's time zone. */

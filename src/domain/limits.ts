@@ -24,6 +24,10 @@ export function isInRange(value: number, range: NumberRange): boolean {
   return value >= range.min && value <= range.max;
 }
 
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
 export function assertInRange(parameterName: string, value: number, range: NumberRange): void {
   if (!isInRange(value, range)) {
     throw new RangeError(

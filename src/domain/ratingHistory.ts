@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 export interface RatedSession {
   startedAt: number;
   utcOffsetMinutes: number;
@@ -35,7 +37,7 @@ export function buildRatingHistory(sessions: RatedSession[]): RatingHistory | nu
 }
 
 function getMeanRating(sessions: RatedSession[]): number {
-  return sessions.reduce((sum, { rating }) => sum + rating, 0) / sessions.length;
+  return sum(sessions, ({ rating }) => rating) / sessions.length;
 }
 
 function averageInGroups(sessions: RatedSession[], groupSize: number): RatedSession[] {

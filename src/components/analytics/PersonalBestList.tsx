@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../../constants/theme';
 import { TOP_COUNT, type PersonalBest } from '../../domain/analytics/report';
-import { getLocalBounds, type DateRange } from '../../domain/dateRange';
-import { MINUTE_MS } from '../../domain/time';
+import { getLocalDay, type DateRange } from '../../domain/dateRange';
 import { useCollapsedList } from '../../hooks/useCollapsedList';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Icon } from '../common/Icon';
@@ -60,9 +59,8 @@ function Thumbnail({ photoId }: { photoId: string | null }): ReactElement {
 }
 
 function isCaughtInRange({ at, utcOffsetMinutes }: PersonalBest, range: DateRange): boolean {
-  const { localStart, localEnd } = getLocalBounds(range);
-  const localTime = at + utcOffsetMinutes * MINUTE_MS;
-  return localTime >= localStart && localTime < localEnd;
+  const day = getLocalDay(at, utcOffsetMinutes);
+  return day >= range.firstDay && day <= range.lastDay;
 }
 
 const styles = StyleSheet.create({

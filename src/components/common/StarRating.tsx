@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,7 @@ import { colors } from '../../constants/theme';
 import { RATING_RANGE } from '../../domain/limits';
 import { Icon, type IconName } from './Icon';
 
-export const STAR_VALUES = Array.from({ length: RATING_RANGE.max }, (_, index) => index + 1);
+export const STAR_VALUES = range(RATING_RANGE.min, RATING_RANGE.max + 1);
 
 const DEFAULT_STAR_SIZE = 14;
 

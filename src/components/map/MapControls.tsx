@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../constants/theme';
-import { clamp } from '../../domain/map/projection';
+import { clamp } from '../../domain/limits';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/viewport';
 import { useMap } from '../../hooks/useMap';
 import { AppText } from '../common/AppText';

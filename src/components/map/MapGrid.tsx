@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,17 +14,12 @@ export function MapGrid({ opacity }: { opacity: number }): ReactElement | null {
   const cellLength = getMapScale(viewport).length;
   const origin = getGridOrigin(viewport);
 
-  function listLinePositions(start: number, end: number): number[] {
-    const lineCount = Math.ceil((end - start) / cellLength);
-    return Array.from({ length: lineCount }, (_, index) => start + index * cellLength);
-  }
-
   return (
     <View style={[StyleSheet.absoluteFill, styles.grid, { opacity }]}>
-      {listLinePositions(origin.x, viewport.width).map((left, index) => (
+      {range(origin.x, viewport.width, cellLength).map((left, index) => (
         <View key={index} style={[styles.line, styles.verticalLine, { left }]} />
       ))}
-      {listLinePositions(origin.y, viewport.height).map((top, index) => (
+      {range(origin.y, viewport.height, cellLength).map((top, index) => (
         <View key={index} style={[styles.line, styles.horizontalLine, { top }]} />
       ))}
     </View>

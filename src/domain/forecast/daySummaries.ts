@@ -1,5 +1,5 @@
 import { group, max, mean, min, sum } from 'd3-array';
-import moment from 'moment';
+import { getLocalDay } from '../dateRange';
 import { classifySky, type Sky } from '../weather';
 import { findBestWindows, type BestWindow } from './bestWindows';
 import type { Forecast, ForecastDay, SpotTime } from './forecast';
@@ -29,17 +29,15 @@ export interface DaySummary extends DayWeather, Pick<ForecastDay, 'date' | 'moon
 
 /** Groups the forecast by the spot's local date. */
 export function summarizeDays(forecast: Forecast): DaySummary[] {
-  const hoursByDate = group(scoreHours(forecast), getLocalDate);
+  const hoursByDate = group(scoreHours(forecast), (hour) =>
+    getLocalDay(hour.at, hour.utcOffsetMinutes),
+  );
   return forecast.days.flatMap((day) => summarizeDay(day, hoursByDate.get(day.date) ?? []) ?? []);
 }
 
 /** Leaves out the days of a stored forecast that have ended. */
 export function listRemainingDays(days: readonly DaySummary[], now: number): DaySummary[] {
   return days.filter(({ hours }) => hours.some((hour) => hour.end.at > now));
-}
-
-function getLocalDate({ at, utcOffsetMinutes }: SpotTime): string {
-  return moment(at).utcOffset(utcOffsetMinutes).format('YYYY-MM-DD');
 }
 
 function summarizeDay(day: ForecastDay, hours: ScoredHour[]): DaySummary | null {

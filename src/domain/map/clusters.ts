@@ -1,3 +1,4 @@
+import { least } from 'd3-array';
 import type { Coordinates } from '../records';
 import { type Point, projectCoordinates } from './projection';
 import { type Camera, fitCamera, MAX_ZOOM, type Size } from './viewport';
@@ -27,9 +28,8 @@ export function clusterSpots<T extends Coordinates>(spots: T[], zoom: number): C
   const pins: { point: Point; cluster: Cluster<T> }[] = [];
   for (const spot of spots) {
     const point = projectCoordinates(spot, zoom);
-    const [nearestPin] = pins
-      .filter((pin) => doPinsOverlap(pin.point, point))
-      .sort((first, second) => getDistance(first.point, point) - getDistance(second.point, point));
+    const overlappingPins = pins.filter((pin) => doPinsOverlap(pin.point, point));
+    const nearestPin = least(overlappingPins, (pin) => getDistance(pin.point, point));
     if (nearestPin) {
       nearestPin.cluster.push(spot);
     } else {

@@ -1,4 +1,5 @@
-import { clamp, getMetresPerPoint, type Point, projectCoordinates } from './projection';
+import { clamp } from '../limits';
+import { getMetresPerPoint, projectCoordinates, type Point } from './projection';
 import { getMaxTileZoom } from './tiles';
 import type { Camera, Viewport } from './viewport';
 

@@ -1,3 +1,4 @@
+import { clamp } from '../limits';
 import type { Coordinates } from '../records';
 
 /** The side of a tile on screen, in points, at a whole zoom level. */
@@ -10,10 +11,6 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 export interface Point {
   x: number;
   y: number;
-}
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
 }
 
 export function getWorldSize(zoom: number): number {

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { EUROPE_MAX_ZOOM, EUROPE_TILE_RANGE, WORLD_MAX_ZOOM } from '../../constants/mapTiles';
 import { isInRange } from '../limits';
 import type { Coordinates } from '../records';
@@ -39,7 +40,7 @@ export function listVisibleTiles(viewport: Viewport, z: number): Tile[] {
   function listIndexes(position: number, length: number): number[] {
     const firstIndex = Math.max(0, Math.floor((position - length / 2) / tileLength));
     const lastIndex = Math.min(2 ** z - 1, Math.floor((position + length / 2) / tileLength));
-    return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => firstIndex + offset);
+    return range(firstIndex, lastIndex + 1);
   }
 
   return listIndexes(centre.x, viewport.width).flatMap((x) =>

@@ -1,5 +1,6 @@
+import { clamp } from '../limits';
 import type { Coordinates } from '../records';
-import { clamp, getWorldSize, type Point, projectCoordinates, unprojectPoint } from './projection';
+import { getWorldSize, projectCoordinates, unprojectPoint, type Point } from './projection';
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 18;

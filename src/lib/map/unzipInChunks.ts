@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { Unzip, UnzipInflate } from 'fflate';
 
 import { yieldToEventLoop } from '../yieldToEventLoop';
@@ -5,7 +6,7 @@ import { yieldToEventLoop } from '../yieldToEventLoop';
 const CHUNK_BYTE_COUNT = 32 * 1024;
 
 function concatenateBytes(parts: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
+  const bytes = new Uint8Array(sum(parts, (part) => part.length));
   let offset = 0;
   for (const part of parts) {
     bytes.set(part, offset);

@@ -1,4 +1,4 @@
-import moment from 'moment';
+import { getLocalDay } from '../../domain/dateRange';
 
 /** "bankstick-catch-2026-10-09.jpg". The recipient sees it, so it holds no text of the angler's. */
 export function createImageFileName(
@@ -6,5 +6,5 @@ export function createImageFileName(
   at: number,
   utcOffsetMinutes: number,
 ): string {
-  return `bankstick-${subject}-${moment(at).utcOffset(utcOffsetMinutes).format('YYYY-MM-DD')}.jpg`;
+  return `bankstick-${subject}-${getLocalDay(at, utcOffsetMinutes)}.jpg`;
 }
