@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFishedSpots } from '../../hooks/useFishedSpots';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinParts } from '../../i18n/formats/joinParts';
-import { Chip } from '../common/Chip';
 import { OptionSheet } from '../common/OptionSheet';
+import { FilterChip } from './FilterChip';
 
 interface SpotFilterChipProps {
   /** Null selects every spot. */
@@ -16,7 +16,6 @@ export function SpotFilterChip({ spotId, onChange }: SpotFilterChipProps): React
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { data: spots = [] } = useFishedSpots();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const options = [
     { value: null, label: t('filters.allSpots') },
@@ -35,23 +34,19 @@ export function SpotFilterChip({ spotId, onChange }: SpotFilterChipProps): React
   const label = options.find(({ value }) => value === spotId)?.label ?? t('filters.spotTitle');
 
   return (
-    <>
-      <Chip
-        label={label}
-        aria-label={t('filters.spotLabel', { name: label })}
-        trailingIcon="chevron-down"
-        isSelected={spotId !== null}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
+    <FilterChip
+      label={label}
+      aria-label={t('filters.spotLabel', { name: label })}
+      isActive={spotId !== null}
+      renderSheet={(closeSheet) => (
         <OptionSheet
           title={t('filters.spotTitle')}
           options={options}
           value={spotId}
           onChange={onChange}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={closeSheet}
         />
       )}
-    </>
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   createRecentRange,
@@ -9,10 +9,10 @@ import {
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatDateRange } from '../../i18n/formats/formatDateRange';
 import { useServices } from '../../services/ServicesContext';
-import { Chip } from '../common/Chip';
 import { ChipGroup } from '../common/ChipGroup';
 import { SectionHeader } from '../common/SectionHeader';
 import { DateRangeSheet } from '../filters/DateRangeSheet';
+import { FilterChip } from '../filters/FilterChip';
 
 interface PeriodFilterChipProps {
   period: HistoryPeriod;
@@ -25,26 +25,22 @@ export function PeriodFilterChip({ period, onChange }: PeriodFilterChipProps): R
   const { t } = useTranslation();
   const formatter = useFormatter();
   const now = useServices().getCurrentTime();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
   const isPreset = typeof period === 'string';
   const label = isPreset ? t(`history.periods.${period}`) : formatDateRange(period, formatter);
 
   return (
-    <>
-      <Chip
-        label={label}
-        aria-label={t('filters.datesLabel', { range: label })}
-        trailingIcon="chevron-down"
-        isSelected={period !== 'allTime'}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
+    <FilterChip
+      label={label}
+      aria-label={t('filters.datesLabel', { range: label })}
+      isActive={period !== 'allTime'}
+      renderSheet={(closeSheet) => (
         <DateRangeSheet
           initialRange={
             getHistoryRange(period, now) ?? createRecentRange(DEFAULT_RANGE_DAY_COUNT, now)
           }
           onChange={onChange}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={closeSheet}
         >
           <ChipGroup
             label={t('filters.datesTitle')}
@@ -54,13 +50,13 @@ export function PeriodFilterChip({ period, onChange }: PeriodFilterChipProps): R
             }))}
             value={isPreset ? period : null}
             onChange={(preset) => {
-              setIsSheetOpen(false);
+              closeSheet();
               onChange(preset);
             }}
           />
           <SectionHeader label={t('history.customRange')} />
         </DateRangeSheet>
       )}
-    </>
+    />
   );
 }

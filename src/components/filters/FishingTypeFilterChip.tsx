@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FISHING_TYPES, type FishingType } from '../../domain/records';
-import { Chip } from '../common/Chip';
 import { OptionSheet } from '../common/OptionSheet';
+import { FilterChip } from './FilterChip';
 
 interface FishingTypeFilterChipProps {
   /** Null selects every type. */
@@ -15,28 +15,24 @@ export function FishingTypeFilterChip({
   onChange,
 }: FishingTypeFilterChipProps): ReactElement {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
   const getLabel = (value: FishingType | null): string =>
     value === null ? t('analytics.fishingType.all') : t(`fishingTypes.${value}`);
 
   return (
-    <>
-      <Chip
-        label={getLabel(fishingType)}
-        aria-label={t('analytics.fishingType.label', { name: getLabel(fishingType) })}
-        trailingIcon="chevron-down"
-        isSelected={fishingType !== null}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
+    <FilterChip
+      label={getLabel(fishingType)}
+      aria-label={t('analytics.fishingType.label', { name: getLabel(fishingType) })}
+      isActive={fishingType !== null}
+      renderSheet={(closeSheet) => (
         <OptionSheet
           title={t('analytics.fishingType.title')}
           options={[null, ...FISHING_TYPES].map((value) => ({ value, label: getLabel(value) }))}
           value={fishingType}
           onChange={onChange}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={closeSheet}
         />
       )}
-    </>
+    />
   );
 }
