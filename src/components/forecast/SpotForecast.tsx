@@ -6,8 +6,8 @@ import { ErrorView } from '../common/ErrorView';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
 import { ScreenContainer } from '../common/ScreenContainer';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { SpotOptionSheet } from '../spot/SpotOptionSheet';
 import { ForecastDetails } from './ForecastDetails';
-import { ForecastSpotSheet } from './ForecastSpotSheet';
 import { MISSING_FORECAST_ICONS } from './missingForecastIcons';
 
 export const FORECAST_PLACEHOLDER_HEIGHTS = [84, 300, 66, 200];
@@ -19,6 +19,7 @@ interface SpotForecastProps {
 }
 
 export function SpotForecast({ spot, spots, onSpotSelect }: SpotForecastProps): ReactElement {
+  const { t } = useTranslation();
   const { state, ...refresh } = useForecast(spot);
   const [isSpotSheetOpen, setIsSpotSheetOpen] = useState(false);
   const openSpotSheet = spots.length > 1 ? () => setIsSpotSheetOpen(true) : undefined;
@@ -30,7 +31,8 @@ export function SpotForecast({ spot, spots, onSpotSelect }: SpotForecastProps): 
     >
       <ForecastBody state={state} {...refresh} />
       {isSpotSheetOpen && (
-        <ForecastSpotSheet
+        <SpotOptionSheet
+          title={t('forecast.chooseSpot')}
           spots={spots}
           selectedSpotId={spot.id}
           onSelect={onSpotSelect}

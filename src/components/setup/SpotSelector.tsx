@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { SpotSummary } from '../../domain/spotSummary';
 import { useHasMap } from '../../hooks/useMap';
-import { BottomSheet } from '../common/BottomSheet';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
+import { SpotOptionSheet } from '../spot/SpotOptionSheet';
 import { SpotRow } from '../spot/SpotRow';
 
 interface SpotSelectorProps {
@@ -41,19 +41,9 @@ export function SpotSelector({ spots, selectedSpot, onChange }: SpotSelectorProp
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const listedSpots = listVisibleSpots(spots, selectedSpot);
 
-  function selectSpot(spot: SpotSummary): void {
-    setIsSheetOpen(false);
-    if (spot !== selectedSpot) onChange(spot.id);
+  function selectSpot(spotId: string): void {
+    if (spotId !== selectedSpot?.id) onChange(spotId);
   }
-
-  const renderSpot = (spot: SpotSummary): ReactElement => (
-    <SpotRow
-      key={spot.id}
-      spot={spot}
-      isSelected={spot === selectedSpot}
-      onPress={() => selectSpot(spot)}
-    />
-  );
 
   return (
     <View style={styles.section}>
@@ -69,7 +59,14 @@ export function SpotSelector({ spots, selectedSpot, onChange }: SpotSelectorProp
         }
       />
       <ListCard>
-        {listedSpots.map(renderSpot)}
+        {listedSpots.map((spot) => (
+          <SpotRow
+            key={spot.id}
+            spot={spot}
+            isSelected={spot === selectedSpot}
+            onPress={() => selectSpot(spot.id)}
+          />
+        ))}
         {spots.length > listedSpots.length && (
           <ListRow
             icon="list-outline"
@@ -86,9 +83,13 @@ export function SpotSelector({ spots, selectedSpot, onChange }: SpotSelectorProp
         />
       </ListCard>
       {isSheetOpen && (
-        <BottomSheet title={t('setup.newSession.allSpots')} onClose={() => setIsSheetOpen(false)}>
-          <View>{spots.map(renderSpot)}</View>
-        </BottomSheet>
+        <SpotOptionSheet
+          title={t('setup.newSession.allSpots')}
+          spots={spots}
+          selectedSpotId={selectedSpot?.id}
+          onSelect={selectSpot}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </View>
   );

@@ -1,33 +1,32 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SpotSummary } from '../../domain/spotSummary';
 import { BottomSheet } from '../common/BottomSheet';
-import { SpotRow } from '../spot/SpotRow';
+import { SpotRow } from './SpotRow';
 
-interface ForecastSpotSheetProps {
+interface SpotOptionSheetProps {
+  title: string;
   spots: readonly SpotSummary[];
-  selectedSpotId: string;
+  selectedSpotId: string | undefined;
   onSelect: (spotId: string) => void;
   onClose: () => void;
 }
 
-export function ForecastSpotSheet({
+export function SpotOptionSheet({
+  title,
   spots,
   selectedSpotId,
   onSelect,
   onClose,
-}: ForecastSpotSheetProps): ReactElement {
-  const { t } = useTranslation();
-
+}: SpotOptionSheetProps): ReactElement {
   function selectSpot(spotId: string): void {
     onClose();
     onSelect(spotId);
   }
 
   return (
-    <BottomSheet title={t('forecast.chooseSpot')} onClose={onClose}>
-      <View role="radiogroup" aria-label={t('forecast.chooseSpot')}>
+    <BottomSheet title={title} onClose={onClose}>
+      <View role="radiogroup" aria-label={title}>
         {spots.map((spot) => (
           <SpotRow
             key={spot.id}
