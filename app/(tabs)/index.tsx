@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SubscriptionNotice } from '../../src/components/billing/SubscriptionNotice';
 import { UnsavedCatchNotices } from '../../src/components/catch/UnsavedCatchNotices';
+import { Button } from '../../src/components/common/Button';
 import { EmptyState } from '../../src/components/common/EmptyState';
 import { LoadingPlaceholder } from '../../src/components/common/LoadingPlaceholder';
 import { QueryView } from '../../src/components/common/QueryView';
@@ -12,9 +13,9 @@ import { HomeHeader } from '../../src/components/home/HomeHeader';
 import { LastSessionSection } from '../../src/components/home/LastSessionSection';
 import { SessionConflictCard } from '../../src/components/live/SessionConflictCard';
 import { DraftNotice } from '../../src/components/setup/DraftNotice';
-import { NewSessionButton } from '../../src/components/setup/NewSessionButton';
 import { SessionStartActions } from '../../src/components/setup/SessionStartActions';
 import { SyncNotice } from '../../src/components/sync/SyncNotice';
+import { useNewSessionAction } from '../../src/hooks/useNewSessionAction';
 import { useHomeOverview, type HomeOverview } from '../../src/hooks/useSessions';
 import { useIsFirstSyncRunning, useSyncRefresh } from '../../src/hooks/useSync';
 
@@ -53,6 +54,7 @@ function HomeContent({ liveSessions, lastSession }: HomeOverview): ReactElement 
 function EmptyHome(): ReactElement {
   const { t } = useTranslation();
   const isFirstSyncRunning = useIsFirstSyncRunning();
+  const newSessionAction = useNewSessionAction();
 
   return (
     <>
@@ -62,7 +64,7 @@ function EmptyHome(): ReactElement {
         <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
       )}
       <DraftNotice />
-      <NewSessionButton />
+      <Button icon="add" {...newSessionAction} />
       <ForecastStrip />
     </>
   );

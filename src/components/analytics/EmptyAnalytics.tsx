@@ -1,14 +1,13 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccessGate } from '../../hooks/useEntitlement';
+import { useNewSessionAction } from '../../hooks/useNewSessionAction';
 import { useIsFirstSyncRunning } from '../../hooks/useSync';
 import { EmptyState } from '../common/EmptyState';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
 
 export function EmptyAnalytics(): ReactElement {
   const { t } = useTranslation();
-  const runWithAccess = useAccessGate();
+  const newSessionAction = useNewSessionAction();
   const isFirstSyncRunning = useIsFirstSyncRunning();
   if (isFirstSyncRunning) return <LoadingPlaceholder />;
 
@@ -17,10 +16,7 @@ export function EmptyAnalytics(): ReactElement {
       icon="stats-chart-outline"
       title={t('analytics.emptyTitle')}
       message={t('analytics.emptyMessage')}
-      action={{
-        label: t('setup.actions.newSession'),
-        onPress: () => runWithAccess(() => router.navigate('/session/new')),
-      }}
+      action={newSessionAction}
     />
   );
 }
