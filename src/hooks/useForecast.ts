@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { findStoredForecast } from '../db/forecasts';
 import { listRemainingDays, summarizeDays, type DaySummary } from '../domain/forecast/daySummaries';
 import type { Forecast } from '../domain/forecast/forecast';
@@ -11,14 +11,15 @@ import { useAccountContext } from './useAccount';
 import { useClockValue } from './useClockValue';
 import { useIsOnline } from './useIsOnline';
 import { useLogQuery } from './useLogQuery';
+import { useRefresh, type RefreshProps } from './useRefresh';
 
 const MAX_FORECAST_AGE_MS = 30 * MINUTE_MS;
 const RETRY_INTERVAL_MS = MINUTE_MS;
 
 /** Why the forecast cannot be downloaded. */
-type DownloadProblem = 'offline' | 'failed';
+type DownloadFailure = 'offline' | 'failed';
 
-export type MissingForecastStatus = DownloadProblem | 'expired';
+export type MissingForecastStatus = DownloadFailure | 'expired';
 
 export interface ReadyForecast {
   status: 'ready';
@@ -28,16 +29,13 @@ export interface ReadyForecast {
   days: DaySummary[];
   /** The start of the current minute. */
   now: number;
-  problem: DownloadProblem | null;
+  failure: DownloadFailure | null;
 }
 
 type ForecastState = ReadyForecast | { status: 'loading' } | { status: MissingForecastStatus };
 
-export interface ForecastResult {
+export interface ForecastResult extends RefreshProps {
   state: ForecastState;
-  /** True only during a download that `onRefresh` started. */
-  isRefreshing: boolean;
-  onRefresh: () => void;
 }
 
 /** Returns the stored forecast at once, and downloads a new one while that is missing or stale. */
@@ -45,32 +43,26 @@ export function useForecast({ lat, lon }: Coordinates): ForecastResult {
   const position = { lat, lon };
   const now = useClockValue((time) => time - (time % MINUTE_MS));
   const isOnline = useIsOnline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const { data: forecast, isPending } = useLogQuery(['forecast', position], ({ database }) =>
     findStoredForecast(database, position),
   );
   const storedDays = useMemo(() => (forecast ? summarizeDays(forecast) : []), [forecast]);
   const isStale = !forecast || now - forecast.fetchedAt >= MAX_FORECAST_AGE_MS;
   const download = useForecastDownload(position, isOnline && isStale && !isPending);
+  const { isRefreshing, onRefresh } = useRefresh(download.refetch);
 
   function getState(): ForecastState {
-    const problem = getDownloadProblem(isOnline, download);
+    const failure = getDownloadFailure(isOnline, download);
     const days = listRemainingDays(storedDays, now);
     const [today] = days;
-    if (forecast && today) return { status: 'ready', forecast, today, days, now, problem };
+    if (forecast && today) return { status: 'ready', forecast, today, days, now, failure };
     if (isPending || isRefreshing) return { status: 'loading' };
-    if (problem !== null) return { status: forecast ? 'expired' : problem };
+    if (failure !== null) return { status: forecast ? 'expired' : failure };
     // A fresh forecast has no remaining day only if the device's date is wrong.
     return { status: isStale ? 'loading' : 'failed' };
   }
 
-  async function refreshForecast(): Promise<void> {
-    setIsRefreshing(true);
-    await download.refetch();
-    setIsRefreshing(false);
-  }
-
-  return { state: getState(), isRefreshing, onRefresh: () => void refreshForecast() };
+  return { state: getState(), isRefreshing, onRefresh };
 }
 
 /** Downloads whenever `isDue` becomes true, and again each minute for as long as it stays true. */
@@ -87,10 +79,10 @@ function useForecastDownload(position: Coordinates, isDue: boolean): UseQueryRes
   });
 }
 
-function getDownloadProblem(
+function getDownloadFailure(
   isOnline: boolean,
   { data: isDownloaded, isError }: UseQueryResult<boolean>,
-): DownloadProblem | null {
+): DownloadFailure | null {
   if (!isOnline) return 'offline';
   return isError || isDownloaded === false ? 'failed' : null;
 }

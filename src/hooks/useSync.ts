@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useStore } from 'zustand';
 import { countSessions } from '../db/sessionCount';
 import { listRejectedRecords, type RejectedRecord } from '../db/syncMeta';
@@ -16,6 +15,7 @@ import {
 import { useAccountContext } from './useAccount';
 import { useIsOnline } from './useIsOnline';
 import { useLogQuery } from './useLogQuery';
+import { useRefresh, type RefreshProps } from './useRefresh';
 
 const REFRESH_TIMEOUT_MS = 4 * SECOND_MS;
 const MAX_LISTED_REJECTIONS = 20;
@@ -37,17 +37,9 @@ export function useIsFirstSyncRunning(): boolean {
 }
 
 /** Pull to refresh. The spinner stops after a few seconds even if the sync continues. */
-export function useSyncRefresh(): { isRefreshing: boolean; onRefresh: () => void } {
+export function useSyncRefresh(): RefreshProps {
   const context = useAccountContext();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshLog(): Promise<void> {
-    setIsRefreshing(true);
-    await waitForSync(context, REFRESH_TIMEOUT_MS);
-    setIsRefreshing(false);
-  }
-
-  return { isRefreshing, onRefresh: () => void refreshLog() };
+  return useRefresh(() => waitForSync(context, REFRESH_TIMEOUT_MS));
 }
 
 /** A push emits no event, so the sync state is in the key: each change of it reads again. */

@@ -7,6 +7,7 @@ import {
 } from '../../domain/forecast/scoredHours';
 import type { ReadyForecast } from '../../hooks/useForecast';
 import { useFormatter } from '../../hooks/useFormatter';
+import type { RefreshProps } from '../../hooks/useRefresh';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { useServices } from '../../services/ServicesContext';
 import { ListCard } from '../common/ListCard';
@@ -19,14 +20,12 @@ import { DaySelector } from './DaySelector';
 import { HourRow } from './HourRow';
 import { MISSING_FORECAST_ICONS } from './missingForecastIcons';
 
-interface ForecastDetailsProps {
+interface ForecastDetailsProps extends RefreshProps {
   state: ReadyForecast;
-  isRefreshing: boolean;
-  onRefresh: () => void;
 }
 
 export function ForecastDetails({
-  state: { forecast, today, days, now, problem },
+  state: { forecast, today, days, now, failure },
   isRefreshing,
   onRefresh,
 }: ForecastDetailsProps): ReactElement {
@@ -50,11 +49,11 @@ export function ForecastDetails({
 
   return (
     <>
-      {problem && (
+      {failure && (
         <Notice
-          icon={MISSING_FORECAST_ICONS[problem]}
-          message={t(`forecast.stored.${problem}`, { age })}
-          action={problem === 'failed' ? retryAction : undefined}
+          icon={MISSING_FORECAST_ICONS[failure]}
+          message={t(`forecast.stored.${failure}`, { age })}
+          action={failure === 'failed' ? retryAction : undefined}
         />
       )}
       <DaySelector days={days} selectedDate={day.date} onSelect={setSelectedDate} />
