@@ -14,7 +14,6 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   icon?: IconName;
   trailingIcon?: IconName;
-  isDisabled?: boolean;
   /** Replaces `label` for screen readers. */
   'aria-label'?: string;
   onLayout?: (event: LayoutChangeEvent) => void;
@@ -30,7 +29,6 @@ export function Chip({
   role = 'button',
   icon,
   trailingIcon,
-  isDisabled = false,
   'aria-label': ariaLabel = label,
   onLayout,
   style,
@@ -42,7 +40,6 @@ export function Chip({
       role={role}
       aria-label={ariaLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
-      disabled={isDisabled}
       onPress={() => onPress()}
       onLayout={onLayout}
       style={[styles.chip, isSelected && styles.selected, style]}

@@ -37,7 +37,6 @@ interface DepthContoursProps {
   /** At most 16. The rings fade out towards the last. */
   ringCount?: number;
   scale?: number;
-  rotationDegrees?: number;
   opacity?: number;
 }
 
@@ -47,7 +46,6 @@ export function DepthContours({
   centerY = 0.2,
   ringCount = MAX_RING_COUNT,
   scale = 1,
-  rotationDegrees = 0,
   opacity = 1,
 }: DepthContoursProps): ReactElement {
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
@@ -61,7 +59,7 @@ export function DepthContours({
       {frame && (
         <Svg width={frame.width} height={frame.height}>
           <G
-            transform={`translate(${centerX * frame.width} ${centerY * frame.height}) rotate(${rotationDegrees}) scale(${scale})`}
+            transform={`translate(${centerX * frame.width} ${centerY * frame.height}) scale(${scale})`}
             fill="none"
             stroke={colors.chartBar}
             strokeWidth={1 / scale}

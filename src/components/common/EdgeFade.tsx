@@ -7,16 +7,14 @@ import { colors } from '../../constants/theme';
 interface EdgeFadeProps {
   edge?: 'top' | 'bottom';
   height?: DimensionValue;
-  color?: string;
   /** The opacity at `edge`. */
   opacity?: number;
 }
 
-/** Fades a photo, a map or contours into `color` at one edge of the parent, under text. */
+/** Fades a photo, a map or contours into the background at one edge of the parent, under text. */
 export function EdgeFade({
   edge = 'bottom',
   height = '100%',
-  color = colors.background,
   opacity = 1,
 }: EdgeFadeProps): ReactElement {
   const gradientId = useId();
@@ -26,8 +24,16 @@ export function EdgeFade({
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={color} stopOpacity={edge === 'top' ? opacity : 0} />
-            <Stop offset="1" stopColor={color} stopOpacity={edge === 'bottom' ? opacity : 0} />
+            <Stop
+              offset="0"
+              stopColor={colors.background}
+              stopOpacity={edge === 'top' ? opacity : 0}
+            />
+            <Stop
+              offset="1"
+              stopColor={colors.background}
+              stopOpacity={edge === 'bottom' ? opacity : 0}
+            />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />

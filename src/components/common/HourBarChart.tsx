@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 
-const AXIS_LABELS = ['00', '06', '12', '18', '24'];
+export const HOUR_AXIS_LABELS = ['00', '06', '12', '18', '24'];
 const MIN_BAR_HEIGHT = 4;
 const DEFAULT_HEIGHT = 88;
 
@@ -87,7 +87,7 @@ export function HourBarChart({
         })}
       </View>
       <View style={styles.axis}>
-        {AXIS_LABELS.map((label) => (
+        {HOUR_AXIS_LABELS.map((label) => (
           <AppText key={label} variant="axis" isTabular>
             {label}
           </AppText>

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BottomSheet } from './BottomSheet';
@@ -12,7 +12,6 @@ interface OptionSheetProps<Value> {
   onChange: (value: NoInfer<Value>) => void;
   /** Also called when an option is picked, before `onChange`. */
   onClose: () => void;
-  footer?: ReactNode;
 }
 
 /** A sheet for picking one option from a list. */
@@ -22,7 +21,6 @@ export function OptionSheet<Value extends string | number | null>({
   value,
   onChange,
   onClose,
-  footer,
 }: OptionSheetProps<Value>): ReactElement {
   function pickOption(pickedValue: Value): void {
     onClose();
@@ -30,7 +28,7 @@ export function OptionSheet<Value extends string | number | null>({
   }
 
   return (
-    <BottomSheet title={title} onClose={onClose} footer={footer}>
+    <BottomSheet title={title} onClose={onClose}>
       <View role="radiogroup" aria-label={title}>
         {options.map((option, optionIndex) => (
           <Fragment key={String(option.value)}>

@@ -7,13 +7,13 @@ import type { CardBar, CardGraphic } from '../../lib/sharing/shareCard';
 import { createBiteHourBars } from '../analytics/biteHourBars';
 import { BrandMark } from '../common/BrandMark';
 import { DepthContours } from '../common/DepthContours';
+import { HOUR_AXIS_LABELS } from '../common/HourBarChart';
 import { Icon } from '../common/Icon';
 import { ProgressBar } from '../common/ProgressBar';
 import { CARD_HEADER_HEIGHT, CardBackdrop } from './CardBackdrop';
 import { CardText } from './CardText';
 
 const EMBLEM_SIZE = 112;
-const AXIS_LABELS = ['00', '06', '12', '18', '24'];
 
 export function CardGraphicView({ graphic }: { graphic: CardGraphic }): ReactElement {
   if (graphic.type === 'emblem') {
@@ -76,7 +76,7 @@ function HourBars({ hours }: { hours: readonly BiteSample[] }): ReactElement {
         ))}
       </View>
       <View style={styles.line}>
-        {AXIS_LABELS.map((label) => (
+        {HOUR_AXIS_LABELS.map((label) => (
           <CardText key={label} color={colors.textSecondary}>
             {label}
           </CardText>
