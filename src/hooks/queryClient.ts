@@ -6,6 +6,13 @@ export const LOG_QUERY_KEY = 'log';
 /** The first element of the key of every query that reads a permission or a system setting. */
 export const SYSTEM_QUERY_KEY = 'system';
 
+/** The part of a query result that selects between its loading, error and data states. */
+export interface QueryState<Data> {
+  data: Data | undefined;
+  isError: boolean;
+  refetch: () => unknown;
+}
+
 export function createQueryClient(reportError: (error: unknown) => void): QueryClient {
   return new QueryClient({
     queryCache: new QueryCache({

@@ -2,17 +2,12 @@ import { useMemo } from 'react';
 
 import { listSpotsWithTotals } from '../db/spotSummaries';
 import { type SpotSummary, summarizeSpots } from '../domain/spotSummary';
+import type { QueryState } from './queryClient';
 import { useLogQuery } from './useLogQuery';
 import { usePosition } from './usePosition';
 
-interface DerivedQuery<Data> {
-  data: Data | undefined;
-  isError: boolean;
-  refetch: () => unknown;
-}
-
 /** Returns the undeleted spots at once, and sorts them nearest first when the position is known. */
-export function useSpotSummaries(): DerivedQuery<SpotSummary[]> {
+export function useSpotSummaries(): QueryState<SpotSummary[]> {
   const position = usePosition();
   const {
     data: spots,
@@ -24,7 +19,7 @@ export function useSpotSummaries(): DerivedQuery<SpotSummary[]> {
 }
 
 /** `data` is null if the spot does not exist or has been deleted. */
-export function useSpotSummary(spotId: string): DerivedQuery<SpotSummary | null> {
+export function useSpotSummary(spotId: string): QueryState<SpotSummary | null> {
   const { data: spots, ...queryState } = useSpotSummaries();
   return { ...queryState, data: spots && (spots.find(({ id }) => id === spotId) ?? null) };
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import type { QueryState } from '../../hooks/queryClient';
 import { ErrorView } from './ErrorView';
 import { LoadingPlaceholder } from './LoadingPlaceholder';
 
 interface QueryViewProps<Data> {
-  /** The result of `useQuery` or `useInfiniteQuery`. */
-  query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+  query: QueryState<Data>;
   children: (data: Data) => ReactNode;
   placeholderHeights?: readonly number[];
 }

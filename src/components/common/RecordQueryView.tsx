@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { QueryState } from '../../hooks/queryClient';
 import { useGoBack } from '../../hooks/useGoBack';
 import { EmptyState } from './EmptyState';
 import { QueryView } from './QueryView';
@@ -9,7 +10,7 @@ import { ScreenHeader } from './ScreenHeader';
 
 interface RecordQueryViewProps<Data> {
   /** Its data is null if the record has been deleted. */
-  query: { data: Data | null | undefined; isError: boolean; refetch: () => unknown };
+  query: QueryState<Data | null>;
   missingTitle: string;
   /** Renders the whole screen once the record has loaded. */
   children: (data: Data) => ReactElement;
