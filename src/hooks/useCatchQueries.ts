@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { findBestOtherWeight } from '../db/bestWeight';
 import { listCatchDrafts } from '../db/catchDrafts';
-import { listRecentCasts } from '../db/tables/casts';
+import { findCastAtTime } from '../db/tables/casts';
 import type { CatchDraft, CatchFormTarget } from '../domain/catchForm';
 import type { Cast } from '../domain/records';
 import { findCatchFormSource, type CatchFormSource } from '../lib/catches/catchFormSource';
@@ -33,11 +33,10 @@ export function useBestOtherWeight(
   );
 }
 
-/** Reads the rod's latest cast that started at or before the instant `at`. */
 export function useCastAtTime(rodId: string, at: number): UseQueryResult<Cast | null> {
   return useLogQuery(
     ['castAtTime', rodId, at],
-    async ({ database }) => (await listRecentCasts(database, rodId, at))[0] ?? null,
+    ({ database }) => findCastAtTime(database, rodId, at),
     { shouldKeepPreviousData: true },
   );
 }

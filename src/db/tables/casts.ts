@@ -53,6 +53,16 @@ export function listRecentCasts(executor: SqlExecutor, rodId: string, at: number
   );
 }
 
+/** Returns the rod's latest cast that started at or before the instant `at`. */
+export async function findCastAtTime(
+  executor: SqlExecutor,
+  rodId: string,
+  at: number,
+): Promise<Cast | null> {
+  const [cast] = await listRecentCasts(executor, rodId, at);
+  return cast ?? null;
+}
+
 /** Newest first. A rod has several only after two offline devices have each recast it. */
 export function listOpenCasts(executor: SqlExecutor, rodId: string): Promise<Cast[]> {
   return executor.getAll(

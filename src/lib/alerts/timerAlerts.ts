@@ -6,17 +6,22 @@ import { TIMER_ALERT_ID_PREFIX, type TimerAlert } from '../../services/notifier'
 import type { AccountContext } from '../account/accountContext';
 import { loadFormatter } from '../settings/loadFormatter';
 
-export function buildTimerAlert(
+export function formatAlertText(
   rod: Rod,
-  firesAt: number,
   { t, formatSetup }: Formatter,
-): TimerAlert {
+): Pick<TimerAlert, 'title' | 'body'> {
+  return {
+    title: t('alerts.title', { rodName: rod.name }),
+    body: t('alerts.body', { minutes: rod.timerMinutes, setup: formatSetup(rod) }),
+  };
+}
+
+function buildTimerAlert(rod: Rod, firesAt: number, formatter: Formatter): TimerAlert {
   return {
     id: TIMER_ALERT_ID_PREFIX + rod.id,
     rodId: rod.id,
     firesAt,
-    title: t('alerts.title', { rodName: rod.name }),
-    body: t('alerts.body', { minutes: rod.timerMinutes, setup: formatSetup(rod) }),
+    ...formatAlertText(rod, formatter),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '../../db/database';
 import { findLatestBite } from '../../db/tables/bites';
-import { listRecentCasts } from '../../db/tables/casts';
+import { findCastAtTime, listRecentCasts } from '../../db/tables/casts';
 import { listSessionCatches } from '../../db/tables/catches';
 import { canAttachCatch } from '../../domain/biteAttachment';
 import type { CatchDetails } from '../../domain/catchForm';
@@ -16,7 +16,7 @@ type EventPosition = Omit<RodEvent, 'id'>;
 
 /** Returns an unsaved bite in the rod's latest cast that started at or before `at`. */
 export async function createBite(writer: LogWriter, rod: Rod, at: number): Promise<Bite> {
-  const [cast] = await listRecentCasts(writer.transaction, rod.id, at);
+  const cast = await findCastAtTime(writer.transaction, rod.id, at);
   return {
     id: writer.createId(),
     sessionId: rod.sessionId,
@@ -41,7 +41,7 @@ export async function resolveEventPosition(
       `at must be between ${range.min} and ${range.max}, received ${at}`,
     );
   }
-  const [cast] = await listRecentCasts(writer.transaction, rodId, at);
+  const cast = await findCastAtTime(writer.transaction, rodId, at);
   return {
     sessionId: session.id,
     rodId,

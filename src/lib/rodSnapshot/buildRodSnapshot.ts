@@ -4,7 +4,7 @@ import type { RodSnapshot, SnapshotLabels, SnapshotRod } from '../../domain/rodS
 import type { SessionSummary } from '../../domain/sessionSummary';
 import { formatClock } from '../../i18n/formats/formatClock';
 import type { Formatter } from '../../i18n/formatter';
-import { buildTimerAlert } from '../alerts/timerAlerts';
+import { formatAlertText } from '../alerts/timerAlerts';
 
 export interface SnapshotSource {
   summary: Pick<SessionSummary, 'spotName' | 'sector' | 'catchCount'>;
@@ -44,7 +44,6 @@ export function buildIdleSnapshot(formatter: Formatter): RodSnapshot {
 }
 
 function buildSnapshotRod(rod: Rod, formatter: Formatter): SnapshotRod {
-  const { title, body } = buildTimerAlert(rod, rod.timerEndsAt ?? 0, formatter);
   return {
     id: rod.id,
     name: rod.name,
@@ -55,7 +54,7 @@ function buildSnapshotRod(rod: Rod, formatter: Formatter): SnapshotRod {
     timerChangedAt: rod.timerChangedAt,
     remainingSec: rod.remainingSec,
     remainingText: formatClock(rod.remainingSec),
-    alert: { title, body },
+    alert: formatAlertText(rod, formatter),
   };
 }
 
