@@ -18,7 +18,8 @@ export function SessionStateNotice({ session }: { session: Session }): ReactElem
         message={t('sessionDetail.runningMessage')}
         action={{
           label: t('sessionDetail.openLive'),
-          onPress: () => router.dismissTo('/session/live'),
+          onPress: () =>
+            router.dismissTo({ pathname: '/session/live', params: { sessionId: session.id } }),
         }}
       />
     );
