@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Stat } from '../../i18n/formats/statFormats';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
 interface StatRowProps {
-  stats: readonly { value: string; label: string }[];
+  stats: readonly Stat[];
 }
 
 /** A card of figures, each above its label. Figures that do not fit wrap to a second line. */

@@ -2,34 +2,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SessionDetail } from '../../domain/sessionDetail';
 import { useFormatter } from '../../hooks/useFormatter';
+import { formatCountStat, formatDurationStat, type Stat } from '../../i18n/formats/statFormats';
 import { StatRow } from '../common/StatRow';
-
-type Stat = { value: string; label: string };
 
 /** A session with no fish shows its casts and its duration in place of weights. */
 export function SessionTotals({ detail }: { detail: SessionDetail }): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration, formatNumber, formatWeightFigure, weightUnitLabel } = useFormatter();
-  const { biteCount, catchCount, totalWeightKg, bestWeightKg, startedAt, endedAt } = detail.summary;
+  const formatter = useFormatter();
+  const { formatWeightFigure, weightUnitLabel } = formatter;
+  const { biteCount, catchCount, totalWeightKg, bestWeightKg } = detail.summary;
 
-  const createCountStat = (name: 'fish' | 'bites' | 'casts', count: number): Stat => ({
-    value: formatNumber(count),
-    label: t(`sessionDetail.totals.${name}`, { count }),
-  });
   const createWeightStat = (name: 'total' | 'best', weightKg: number): Stat => ({
     value: formatWeightFigure(weightKg),
     label: t(`sessionDetail.totals.${name}`, { unit: weightUnitLabel }),
   });
-  const durationStat = {
-    value: formatDuration((endedAt ?? detail.loadedAt) - startedAt),
-    label: t('sessionDetail.totals.duration'),
-  };
+  const durationStat = formatDurationStat(detail, formatter);
 
-  const fishStat = createCountStat('fish', catchCount);
-  const biteStat = createCountStat('bites', biteCount);
+  const fishStat = formatCountStat('fish', catchCount, formatter);
+  const biteStat = formatCountStat('bites', biteCount, formatter);
   const stats =
     bestWeightKg === null
-      ? [fishStat, biteStat, createCountStat('casts', detail.casts.length), durationStat]
+      ? [fishStat, biteStat, formatCountStat('casts', detail.casts.length, formatter), durationStat]
       : [
           fishStat,
           createWeightStat('total', totalWeightKg),

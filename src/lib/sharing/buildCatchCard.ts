@@ -1,8 +1,9 @@
 import { formatTackle } from '../../i18n/formats/setupFormats';
+import type { Stat } from '../../i18n/formats/statFormats';
 import type { Formatter } from '../../i18n/formatter';
 import type { CatchDetail } from '../catches/findCatchDetail';
 import { createImageFileName } from './fileNames';
-import type { CardStat, ShareCard } from './shareCard';
+import type { ShareCard } from './shareCard';
 
 /** The note is free text that can name the water, so no option shares it. */
 export function buildCatchCard(detail: CatchDetail, formatter: Formatter): ShareCard {
@@ -27,9 +28,9 @@ export function buildCatchCard(detail: CatchDetail, formatter: Formatter): Share
 function listStats(
   { catchRecord, cast }: CatchDetail,
   { t, formatDuration, formatLength, formatTime }: Formatter,
-): CardStat[] {
+): Stat[] {
   const { at, utcOffsetMinutes, lengthCm } = catchRecord;
-  const stats: CardStat[] = [
+  const stats: Stat[] = [
     { value: formatTime(at, utcOffsetMinutes), label: t('sharing.catch.time') },
   ];
   if (cast !== null) {

@@ -4,8 +4,9 @@ import type { AnalyticsReport } from '../../domain/analytics/report';
 import { formatBestHours, formatPeriod } from '../../i18n/formats/analyticsFormats';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { formatTackle } from '../../i18n/formats/setupFormats';
+import { formatCountStat, type Stat } from '../../i18n/formats/statFormats';
 import type { Formatter } from '../../i18n/formatter';
-import type { CardGraphic, CardStat, ShareCard } from './shareCard';
+import type { CardGraphic, ShareCard } from './shareCard';
 
 interface PeriodSubject {
   report: AnalyticsReport;
@@ -51,20 +52,12 @@ function describeBestFish(
   });
 }
 
-function listStats(
-  { totals }: AnalyticsReport,
-  { t, formatNumber, formatTotalWeight }: Formatter,
-): CardStat[] {
+function listStats({ totals }: AnalyticsReport, formatter: Formatter): Stat[] {
+  const { t, formatTotalWeight } = formatter;
   const { sessionCount, biteCount, catchCount, totalWeightKg } = totals;
   const countStats = [
-    {
-      value: formatNumber(biteCount),
-      label: t('sessionDetail.totals.bites', { count: biteCount }),
-    },
-    {
-      value: formatNumber(sessionCount),
-      label: t('analytics.totals.sessions', { count: sessionCount }),
-    },
+    formatCountStat('bites', biteCount, formatter),
+    formatCountStat('sessions', sessionCount, formatter),
   ];
   const weightStat = { value: formatTotalWeight(totalWeightKg), label: t('sharing.totalWeight') };
   return catchCount > 0 ? [weightStat, ...countStats] : countStats;

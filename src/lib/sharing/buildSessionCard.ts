@@ -3,9 +3,10 @@ import type { Catch } from '../../domain/records';
 import type { SessionDetail } from '../../domain/sessionDetail';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { formatTackle } from '../../i18n/formats/setupFormats';
+import { formatCountStat, formatDurationStat, type Stat } from '../../i18n/formats/statFormats';
 import type { Formatter } from '../../i18n/formatter';
 import { createImageFileName } from './fileNames';
-import type { CardGraphic, CardStat, ShareCard } from './shareCard';
+import type { CardGraphic, ShareCard } from './shareCard';
 
 const RANKED_CATCH_COUNT = 3;
 
@@ -55,26 +56,15 @@ function describeResult(
   };
 }
 
-function listStats(
-  { summary, casts, loadedAt }: SessionDetail,
-  { t, formatDuration, formatNumber, formatTotalWeight }: Formatter,
-): CardStat[] {
-  const { catchCount, totalWeightKg, biteCount, startedAt, endedAt } = summary;
+function listStats(detail: SessionDetail, formatter: Formatter): Stat[] {
+  const { t, formatTotalWeight } = formatter;
+  const { catchCount, totalWeightKg, biteCount } = detail.summary;
   return [
     catchCount > 0
       ? { value: formatTotalWeight(totalWeightKg), label: t('sharing.totalWeight') }
-      : {
-          value: formatNumber(casts.length),
-          label: t('sessionDetail.totals.casts', { count: casts.length }),
-        },
-    {
-      value: formatNumber(biteCount),
-      label: t('sessionDetail.totals.bites', { count: biteCount }),
-    },
-    {
-      value: formatDuration((endedAt ?? loadedAt) - startedAt),
-      label: t('sessionDetail.totals.duration'),
-    },
+      : formatCountStat('casts', detail.casts.length, formatter),
+    formatCountStat('bites', biteCount, formatter),
+    formatDurationStat(detail, formatter),
   ];
 }
 

@@ -2,14 +2,10 @@ import type { TFunction } from 'i18next';
 import type { BiteSample } from '../../domain/analytics/report';
 import type { ShareOptions } from '../../domain/shareOptions';
 import { joinParts } from '../../i18n/formats/joinParts';
-
-export interface CardStat {
-  value: string;
-  label: string;
-}
+import type { Stat } from '../../i18n/formats/statFormats';
 
 /** `fraction` is the length of the bar, relative to the longest. */
-export type CardBar = CardStat & { fraction: number };
+export type CardBar = Stat & { fraction: number };
 
 /** What a card draws when it has no photo. */
 export type CardGraphic =
@@ -28,7 +24,7 @@ export interface ShareCard {
   headline: string;
   subtitle: string;
   badge: string | null;
-  stats: CardStat[];
+  stats: Stat[];
   spot: string | null;
   setup: string | null;
   photoId: string | null;
