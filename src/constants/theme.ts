@@ -51,7 +51,7 @@ export const sizes = {
   iconHero: 48,
   /** The minimum width and height of anything pressable. */
   touchTarget: 44,
-  /** The height of a field, and of a button that is pressed on the bank. */
+  /** The height of a field, and of a full-size button. */
   control: 52,
   row: 60,
   thumbnail: 64,

@@ -39,11 +39,11 @@ export function listSectorTotals(
          SELECT TOTAL(${CAST_END_SQL} - casts.started_at)
          FROM casts
          WHERE casts.session_id = sessions.id
-       )) / :hourMs AS rodHours
+       )) / ${HOUR_MS} AS rodHours
      FROM sessions
      WHERE sessions.spot_id = :spotId
      GROUP BY sessions.sector_key`,
-    { spotId, now, hourMs: HOUR_MS },
+    { spotId, now },
   );
 }
 

@@ -12,15 +12,15 @@ export async function getUnsyncedCounts(executor: SqlExecutor): Promise<Unsynced
   const counts = await executor.getFirst<UnsyncedCounts>(
     `WITH record_counts AS (
        SELECT
-         count(*) FILTER (WHERE rejection_reason IS NULL) AS pendingRecordCount,
-         count(*) FILTER (WHERE rejection_reason IS NOT NULL) AS rejectedRecordCount
+         COUNT(*) FILTER (WHERE rejection_reason IS NULL) AS pendingRecordCount,
+         COUNT(*) FILTER (WHERE rejection_reason IS NOT NULL) AS rejectedRecordCount
        FROM sync_meta
        WHERE dirty = 1
      ),
      photo_counts AS (
        SELECT
-         count(*) FILTER (WHERE upload_state <> 'rejected') AS pendingPhotoCount,
-         count(*) FILTER (WHERE upload_state = 'rejected') AS rejectedPhotoCount
+         COUNT(*) FILTER (WHERE upload_state <> 'rejected') AS pendingPhotoCount,
+         COUNT(*) FILTER (WHERE upload_state = 'rejected') AS rejectedPhotoCount
        FROM photo_files
        JOIN photos ON photos.id = photo_id
        WHERE upload_state <> 'done'

@@ -45,7 +45,7 @@ export function containsLink(text: string): boolean {
 
 /**
  * Parses decimal degrees (with points or commas), degrees with minutes and seconds, either with
- * N/S/E/W, or a link from a maps app. Returns null if `text` is invalid or has two readings.
+ * N/S/E/W, or a link from a maps app. Returns null if `text` is invalid or ambiguous.
  */
 export function parseCoordinates(text: string): Coordinates | null {
   const coordinates = containsLink(text) ? parseLink(text) : parseAnglePair(normalizeText(text));

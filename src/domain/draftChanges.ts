@@ -6,7 +6,7 @@ import type { SessionDraft } from './sessionDraft';
 import type { SetupSuggestion } from './setupSuggestion';
 import { createGroupingKey } from './text';
 
-/** Ends the chance to undo a suggestion, because that would also discard this change. */
+/** Clears `rodsBeforeSuggestion`, because an undo would also discard this change. */
 function replaceRods(draft: SessionDraft, rods: RodPlan[]): SessionDraft {
   return { ...draft, rods, rodsBeforeSuggestion: undefined };
 }
@@ -37,7 +37,7 @@ export function removeRod(draft: SessionDraft, slotIndex: number): SessionDraft 
 
 /**
  * Fills in each suggested slot's setup and adds the rods that are missing. A rod keeps its colour
- * and any name that the angler gave it. It leaves its marker, since its distance is replaced.
+ * and any name that the angler gave it. Its `markerId` is cleared, as its distance changes.
  */
 export function applySuggestion(
   draft: SessionDraft,

@@ -24,7 +24,7 @@ export function getEventTimeRange(session: SessionTimes, now: number): NumberRan
   };
 }
 
-/** Returns how far the session's local time is ahead of the device's: 0 unless it has travelled. */
+/** Returns how far the session's local time is ahead of the device's: 0 in the same time zone. */
 export function getTimeZoneShiftMinutes(session: SessionStart): number {
   return session.utcOffsetMinutes - getUtcOffsetMinutes(session.startedAt);
 }
@@ -34,7 +34,7 @@ export function getLocalUtcOffsetMinutes(session: SessionStart, at: number): num
   return getUtcOffsetMinutes(at) + getTimeZoneShiftMinutes(session);
 }
 
-/** A bite that was outside the session already does not prevent the session from growing. */
+/** Checks `bites` only against a time that shortens the session. */
 export function findSessionTimeIssue(
   { previous, next }: SessionTimeChange,
   bites: readonly Bite[],

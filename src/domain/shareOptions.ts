@@ -1,6 +1,6 @@
-/** The secrets that the angler has chosen to reveal on a shared card. */
+/** The private fields that a shared card includes. */
 export interface ShareOptions {
-  /** Covers the sector and the session's title too, since either can name the water. */
+  /** Covers the sector and the session's title too, since either can identify the spot. */
   showsSpotName: boolean;
   showsSetup: boolean;
 }

@@ -7,7 +7,7 @@ import { useDiscardGuard } from './useDiscardGuard';
 
 /**
  * Keeps `draft` in the database for as long as the form `hasUnsavedInput`, and asks before the
- * screen is left. Returns a function that disables the question. Call it after a save.
+ * screen is left. Returns a function that disables the guard. Call it after a save.
  */
 export function useCatchDraftStorage(draft: CatchDraft, hasUnsavedInput: boolean): () => void {
   const context = useAccountContext();

@@ -6,7 +6,7 @@ import { useErrorHandler } from './useErrorHandler';
 import { useFormatter } from './useFormatter';
 import { useToast } from './useToast';
 
-/** Needs no subscription: the log belongs to the angler. */
+/** Needs no subscription. */
 export function useCsvExport<Row>(table: CsvTable<Row>): UseMutationResult<void, Error, void> {
   const { database, services } = useAccountContext();
   const formatter = useFormatter();

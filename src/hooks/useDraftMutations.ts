@@ -12,7 +12,7 @@ import { SETUP_SOURCES_KEY } from './useSetupQueries';
 
 export type DraftChange = (draft: SessionDraft) => SessionDraft;
 
-/** A change applies to the stored draft, so taps that outrun a render are all kept. */
+/** A change applies to the stored draft, so no change made between two renders is lost. */
 export function useChangeDraft(): UseMutationResult<SessionDraft, Error, DraftChange> {
   const context = useAccountContext();
   const queryClient = useQueryClient();

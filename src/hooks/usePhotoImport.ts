@@ -22,7 +22,7 @@ export interface PhotoImport {
   removePhoto: (photoId: string) => void;
 }
 
-/** Edits a form's photo list, and keeps the photo store's files in step with it. */
+/** Edits a form's photo list, and adds or deletes the matching files in the photo store. */
 export function usePhotoImport({
   photoIds,
   onChange,

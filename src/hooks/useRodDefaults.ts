@@ -3,7 +3,7 @@ import type { FishingType } from '../domain/records';
 import type { RodDefaults } from '../domain/rodDefaults';
 import { useFormatter } from './useFormatter';
 
-/** Returns the second argument of `createRodPlan`, in the angler's language and unit. */
+/** Returns the defaults of a new rod, in the angler's language and unit. */
 export function useRodDefaults(fishingType: FishingType): RodDefaults {
   const { t } = useTranslation();
   const { unitDistance } = useFormatter();

@@ -42,7 +42,7 @@ export function useSyncRefresh(): RefreshProps {
   return useRefresh(() => waitForSync(context, REFRESH_TIMEOUT_MS));
 }
 
-/** A push emits no event, so the sync state is in the key: each change of it reads again. */
+/** A push emits no event, so `syncState` is in the key to refetch the query when it changes. */
 export function useUploadBacklog(): UseQueryResult<UploadBacklog> {
   const syncState = useStore(useAccountContext().syncStore);
   return useLogQuery(

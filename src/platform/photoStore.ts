@@ -18,7 +18,7 @@ export function getPhotoStore(storageKey: string): PhotoStore {
       await new File(sourceUri).copy(getFile(photoId), { overwrite: true });
     },
 
-    // Moving a complete file means that an interrupted write never passes for the photo.
+    // The file is moved once it is complete, so an interrupted write leaves no partial photo.
     async writeFile(photoId, bytes) {
       createDirectory();
       const temporaryFile = new File(Paths.cache, `${photoId}.download`);

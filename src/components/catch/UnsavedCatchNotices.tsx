@@ -9,7 +9,7 @@ import { joinParts } from '../../i18n/formats/joinParts';
 import type { Formatter } from '../../i18n/formatter';
 import { Notice } from '../common/Notice';
 
-/** Leads back to each catch form that an app kill interrupted. */
+/** Links to each catch form that an app kill interrupted. */
 export function UnsavedCatchNotices(): ReactNode {
   const { t } = useTranslation();
   const openCatchForm = useOpenCatchForm();

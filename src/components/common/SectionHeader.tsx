@@ -7,7 +7,7 @@ import { type LabelledAction, TextButton } from './TextButton';
 
 interface SectionHeaderProps {
   label: string;
-  /** Quiet text at the end of the line, such as a total. */
+  /** Secondary text at the end of the line, such as a total. */
   value?: string;
   action?: LabelledAction;
 }

@@ -9,7 +9,7 @@ import { SwipeAction } from './SwipeAction';
 
 interface SwipeableSessionCardProps {
   summary: SessionSummary;
-  /** The actions slide shut when this changes to false. */
+  /** The actions close when this changes to false. */
   isOpen: boolean;
   onOpen: () => void;
   onClose: () => void;

@@ -36,7 +36,7 @@ interface SizedMapProps extends Omit<OfflineMapProps, 'style'> {
   size: Size;
 }
 
-/** In a build with no map, shows only an ornament. */
+/** In a build with no map, shows only `DepthContours`. */
 export function OfflineMap({ style, ...mapProps }: OfflineMapProps): ReactElement {
   const { TileMap } = useServices().maps;
   const [size, setSize] = useState<Size | null>(null);

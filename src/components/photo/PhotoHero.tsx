@@ -18,7 +18,7 @@ interface PhotoHeroProps {
   children: ReactNode;
 }
 
-/** The top of a screen that is led by a photo. It extends under the status bar. */
+/** The photo and title at the top of a screen. It extends under the status bar. */
 export function PhotoHero({
   photoId,
   height,

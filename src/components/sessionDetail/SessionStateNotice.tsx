@@ -6,7 +6,7 @@ import { useIsSessionEditable } from '../../hooks/useSessionDetail';
 import { SubscriptionNotice } from '../billing/SubscriptionNotice';
 import { Notice } from '../common/Notice';
 
-/** Says why some actions are absent: the session is still running, or it is read-only. */
+/** Explains why some actions are absent: the session is still running, or it is read-only. */
 export function SessionStateNotice({ session }: { session: Session }): ReactElement | null {
   const { t } = useTranslation();
   const isEditable = useIsSessionEditable(session);

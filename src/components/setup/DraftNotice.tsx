@@ -7,7 +7,7 @@ import { useSetupSources } from '../../hooks/useSetupQueries';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { Notice } from '../common/Notice';
 
-/** Leads back to a setup that was left, or interrupted by an app kill, before Start. */
+/** Links to the stored draft of a session that has not been started. */
 export function DraftNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { formatSpotLabel } = useFormatter();

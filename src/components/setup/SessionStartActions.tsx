@@ -17,7 +17,6 @@ import { DraftNotice } from './DraftNotice';
 
 const TILE_HEIGHT = 72;
 
-/** Home's ways into a session. */
 export function SessionStartActions(): ReactElement {
   const sourcesQuery = useSetupSources();
 

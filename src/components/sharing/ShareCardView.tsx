@@ -21,7 +21,7 @@ interface ShareCardViewProps {
   onPhotoSettled?: () => void;
 }
 
-/** Is laid out at one size and scaled to `width`, so that the preview equals the shared image. */
+/** Lays out at one size and scales to `width`, so that the preview equals the shared image. */
 export function ShareCardView({ card, width, onPhotoSettled }: ShareCardViewProps): ReactElement {
   const { t } = useTranslation();
   const scale = width / LAYOUT_WIDTH;

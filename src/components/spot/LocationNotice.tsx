@@ -5,7 +5,7 @@ import type { PositionRequest } from '../../hooks/usePosition';
 import { useServices } from '../../services/ServicesContext';
 import { Notice } from '../common/Notice';
 
-/** Says why `request` found no position. Renders nothing otherwise. */
+/** Explains why `request` found no position. Renders nothing otherwise. */
 export function LocationNotice({ request }: { request: PositionRequest }): ReactElement | null {
   const { t } = useTranslation();
   const { openSystemSettings } = useServices();

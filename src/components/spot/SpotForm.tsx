@@ -37,7 +37,7 @@ export function SpotForm({
     formState: { isDirty, dirtyFields },
   } = useForm({ defaultValues, resolver: zodResolver(createSpotSchema(t)) });
 
-  // A position that the device filled in is not worth a question when the form is closed.
+  // Closing the form needs no confirmation if only the device position was filled in.
   const hasOnlyDevicePosition =
     mode === 'new' &&
     positionRequest.isSuccess &&

@@ -8,7 +8,7 @@ import { CANDIDATE_SESSION_SQL, type ReportScope } from './scope';
 export const SETUP_KEY_SQL =
   'casts.rig_key || char(10) || casts.hook_bait_key || char(10) || casts.stick_mix_key';
 
-/** The casts of one setup that touch the same run of local clock hours. */
+/** The casts of one setup that have the same first and last local hour. */
 export interface CastGroup extends Pick<RodSetup, 'rig' | 'hookBait' | 'stickMix'> {
   setupKey: string;
   firstHour: number;

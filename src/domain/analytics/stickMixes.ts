@@ -26,7 +26,7 @@ export function rankStickMixes(setups: readonly SetupTotals[]): StickMixTotals[]
   );
 }
 
-/** Compares the best mix of `ranking` with no stick. Small samples take no part. */
+/** Compares the best mix of `ranking` with no stick. Small samples are excluded. */
 export function compareWithNoStick(ranking: readonly StickMixTotals[]): StickMixComparison {
   const rates = ranking
     .filter(({ rodHours }) => !isSmallSample(rodHours))

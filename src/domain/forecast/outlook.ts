@@ -6,7 +6,7 @@ export type Outlook =
   | { type: 'goodUntil' | 'goodLater' | 'goodTomorrow'; time: SpotTime }
   | { type: 'goodAllDay' | 'noGoodHours' };
 
-/** Says when the current Good hours end or the next ones start. `days` starts with today. */
+/** Returns when the current Good hours end or the next ones start. `days` starts with today. */
 export function getOutlook([today, tomorrow]: readonly DaySummary[], now: number): Outlook {
   const remainingHours = listRemainingHours(today?.hours ?? [], now);
   const nextGoodHour = remainingHours.find(isGoodHour);

@@ -17,7 +17,7 @@ type DayPart = 'dawn' | 'day' | 'dusk' | 'night';
 export interface ScoredHour extends HourlyWeather, SpotTime {
   /** Its offset differs from the hour's own when the clocks change. */
   end: SpotTime;
-  /** Null for an hour with no readings, where the base score would pass for a prediction. */
+  /** Null for an hour with no readings, whose score would be only the base score. */
   activity: Activity | null;
   sky: Sky | null;
   dayPart: DayPart;

@@ -25,7 +25,7 @@ export function getGridOpacity(camera: Camera): number {
 
 /**
  * Returns the round distance that the scale bar and a grid cell span. The latitude is rounded to a
- * degree so that the grid stays fixed to the ground while the map is panned.
+ * degree so that the cell length stays constant while the map is panned.
  */
 export function getMapScale({ lat, zoom }: Camera): MapScale {
   const metresPerPoint = getMetresPerPoint(Math.round(lat), zoom);

@@ -26,7 +26,7 @@ export function formatBestHours({ startHour, endHour }: HourWindow, formatter: F
   });
 }
 
-/** "0.15". A third decimal keeps a slow water's rate from reading as zero. */
+/** "0.15". A `rate` below 0.01 gets a third decimal, so that it is not shown as zero. */
 export function formatRate(rate: number, { formatNumber }: Formatter): string {
   return formatNumber(rate, rate < 0.01 ? 3 : 2, 2);
 }

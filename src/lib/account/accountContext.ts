@@ -74,7 +74,7 @@ async function openDatabase(
   }
 }
 
-/** Names the account's files by its address, which outlives a user id lost in a server restore. */
+/** Names the account's files by its address, because a server restore can change the user id. */
 async function getStorageKey(services: Services, user: Credentials['user']): Promise<string> {
   return (await services.hashText(user.email)).slice(0, STORAGE_KEY_LENGTH);
 }

@@ -28,7 +28,7 @@ export async function createBite(writer: LogWriter, rod: Rod, at: number): Promi
   };
 }
 
-/** Validates a time that the angler chose, and finds the rod's cast at that time. */
+/** Throws if `at` is outside the session, and finds the rod's cast at that time. */
 export async function resolveEventPosition(
   writer: LogWriter,
   session: Session,

@@ -4,7 +4,7 @@ import { getCoordinatesAtOffset, type Viewport } from '../../domain/map/viewport
 import type { Coordinates } from '../../domain/records';
 import type { TileArchive } from '../../services/maps';
 
-/** The margins around town names leave room to show them this much before `minZoom`. */
+/** A town is shown this many zoom levels before its `minZoom`, which its margins allow. */
 const ZOOM_TOLERANCE = 0.4;
 
 export type Town = Coordinates & { name: string; minZoom: number };

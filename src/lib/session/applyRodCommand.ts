@@ -26,7 +26,7 @@ export type RodCommandResult =
   | { status: 'biteSaved'; bite: Bite }
   | { status: 'catchSaved' | 'ignored' };
 
-/** The one path of a rod action, whether it comes from a card, a notification or the watch. */
+/** Applies every rod action, whether it comes from a card, a notification or the watch. */
 export function applyRodCommand(
   context: AccountContext,
   command: RodCommand,

@@ -5,7 +5,7 @@ import type { CatchDetail } from '../catches/findCatchDetail';
 import { createImageFileName } from './fileNames';
 import type { ShareCard } from './shareCard';
 
-/** The note is free text that can name the water, so no option shares it. */
+/** The note is free text that can identify the spot, so no option shares it. */
 export function buildCatchCard(detail: CatchDetail, formatter: Formatter): ShareCard {
   const { t, formatDate, formatSpecies, formatSpotLabel, formatWeight } = formatter;
   const { at, utcOffsetMinutes, species, weightKg } = detail.catchRecord;

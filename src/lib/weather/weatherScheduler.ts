@@ -5,7 +5,7 @@ import { subscribeToEvents, type AccountEventName } from '../account/accountEven
 import { startEventTask, type StopTask } from '../account/startEventTask';
 import { fillCatchWeather } from './fillCatchWeather';
 
-/** With `WEATHER_TIMEOUT_MS`, a request that hangs is repeated twice within a minute. */
+/** Short enough that a request that times out is retried twice within a minute. */
 const WEATHER_RETRY_DELAY_MS = 15 * SECOND_MS;
 export const WEATHER_BATCH_SIZE = 4;
 
