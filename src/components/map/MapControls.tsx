@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import { clamp } from '../../domain/limits';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/viewport';
 import { useMap } from '../../hooks/useMap';
@@ -69,6 +69,13 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  legend: { gap: spacing.xxs, pointerEvents: 'none' },
+  legend: {
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.field,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
   buttons: { gap: spacing.sm },
 });
