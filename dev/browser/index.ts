@@ -15,6 +15,7 @@ import { browserDialogs, showSiteSettingsHint } from './dialogs';
 import { browserMaps } from './maps';
 import { createBrowserNotifier } from './notifier';
 import { getBrowserPhotoStore } from './photoStore';
+import './preview.css';
 import { browserSecureStore } from './secureStore';
 import { browserSharing } from './sharing';
 

@@ -5,14 +5,18 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
 /** A screen with a spinner or a countdown may never give two equal captures in a row. */
 const MAX_CAPTURE_COUNT = 5;
-/** A test of a loading state leaves a download unanswered on purpose. */
-const DOWNLOAD_TIMEOUT_MS = 5_000;
+/** A test of a loading state leaves a request unanswered on purpose. */
+const LOADING_TIMEOUT_MS = 5_000;
 
-async function waitForPhotoDownloads(page: Page): Promise<void> {
+async function waitForLoading(page: Page): Promise<void> {
+  const loadingIndicator = page.getByRole('progressbar').first();
   const responses = (await page.requests())
     .filter((request) => request.url().includes('/photos/'))
     .map((request) => request.response());
-  await Promise.race([Promise.allSettled(responses), sleep(DOWNLOAD_TIMEOUT_MS)]);
+  await Promise.race([
+    Promise.allSettled([...responses, loadingIndicator.waitFor({ state: 'hidden' })]),
+    sleep(LOADING_TIMEOUT_MS),
+  ]);
 }
 
 function areFontsAndImagesLoaded(): boolean {
@@ -31,7 +35,7 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
   let previousCapture: Buffer | undefined;
 
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
-    await waitForPhotoDownloads(page);
+    await waitForLoading(page);
     await page.waitForFunction(areFontsAndImagesLoaded);
     const capture = await page.screenshot({ path: filePath, animations: 'disabled' });
     if (previousCapture?.equals(capture)) {
