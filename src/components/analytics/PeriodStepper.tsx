@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { shiftPeriod, type Period } from '../../domain/analytics/period';
 import { getCalendarDay, type DateRange } from '../../domain/dateRange';
@@ -9,6 +9,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { formatPeriod } from '../../i18n/formats/analyticsFormats';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { Spinner } from '../common/Spinner';
 
 interface PeriodStepperProps {
   period: Period;
@@ -33,7 +34,7 @@ export function PeriodStepper({
       <AppText role="heading" aria-live="polite" variant="heading" style={styles.title}>
         {formatPeriod(period.range, formatter)}
       </AppText>
-      {isLoading && <ActivityIndicator aria-label={t('common.loading')} color={colors.textMuted} />}
+      {isLoading && <Spinner />}
       <IconButton
         icon="chevron-back"
         label={t('analytics.period.previous')}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, spacing } from '../../constants/theme';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import type { StoreRequests } from '../../hooks/useBilling';
+import { Spinner } from '../common/Spinner';
 import { TextButton } from '../common/TextButton';
 
 export function RestoreButton({ requests }: { requests: StoreRequests }): ReactElement {
@@ -10,9 +11,7 @@ export function RestoreButton({ requests }: { requests: StoreRequests }): ReactE
 
   return (
     <>
-      {requests.runningRequestType === 'restore' && (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
-      )}
+      {requests.runningRequestType === 'restore' && <Spinner />}
       <TextButton
         label={t('billing.restore')}
         aria-label={t('billing.restoreLabel')}

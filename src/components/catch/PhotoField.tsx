@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { MAX_PHOTO_COUNT } from '../../domain/limits';
 import type { PhotoImport } from '../../hooks/usePhotoImport';
@@ -10,6 +10,7 @@ import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Notice } from '../common/Notice';
 import { SectionHeader } from '../common/SectionHeader';
+import { Spinner } from '../common/Spinner';
 import { PhotoImage } from '../photo/PhotoImage';
 
 const COLUMN_COUNT = 4;
@@ -51,7 +52,7 @@ export function PhotoField({ photoIds, photoImport }: PhotoFieldProps): ReactEle
         ))}
         {isImporting && (
           <View style={[styles.tile, styles.emptyTile, { width }]}>
-            <ActivityIndicator aria-label={t('catches.photos.importing')} color={colors.accent} />
+            <Spinner label={t('catches.photos.importing')} />
           </View>
         )}
         {!isImporting && photoCount < MAX_PHOTO_COUNT && (

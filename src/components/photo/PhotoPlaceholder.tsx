@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../constants/theme';
 import type { PhotoFileState } from '../../hooks/usePhotoFile';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
+import { Spinner } from '../common/Spinner';
 
 type PlaceholderStatus = Exclude<PhotoFileState['status'], 'available'>;
 
@@ -32,7 +33,7 @@ export function PhotoPlaceholder({ status }: { status: PlaceholderStatus }): Rea
       onLayout={({ nativeEvent }) => setIsWide(nativeEvent.layout.width >= MIN_MESSAGE_WIDTH)}
     >
       {isWide && isLoading ? (
-        <ActivityIndicator color={colors.textSecondary} aria-label={t('common.loading')} />
+        <Spinner />
       ) : (
         <Icon name={STATUS_ICONS[status]} size={sizes.iconLarge} color={colors.textSecondary} />
       )}

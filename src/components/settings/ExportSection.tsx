@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { colors, sizes } from '../../constants/theme';
 import { useCsvExport } from '../../hooks/useCsvExport';
 import { CATCH_TABLE } from '../../lib/export/catchTable';
@@ -9,6 +8,7 @@ import { Icon } from '../common/Icon';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
+import { Spinner } from '../common/Spinner';
 
 export function ExportSection(): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function ExportSection(): ReactElement {
             subtitle={t(`csvExport.${name}Hint`)}
             trailing={
               mutation.isPending ? (
-                <ActivityIndicator aria-label={t('csvExport.preparing')} color={colors.accent} />
+                <Spinner label={t('csvExport.preparing')} />
               ) : (
                 <Icon name="share-outline" size={sizes.icon} color={colors.textMuted} />
               )
