@@ -1,4 +1,4 @@
-import { createGroupingKey, normalizeOptionalText } from './text';
+import { createGroupingKey, normalizeOptionalText, removeInvalidCharacters } from './text';
 
 it.each([
   ['Pink wafter', ' pink  Wafter'],
@@ -12,4 +12,13 @@ it.each([
 
 it('normalizes blank optional text to null', () => {
   expect(normalizeOptionalText(' \n ')).toBeNull();
+});
+
+it.each([
+  ['Peg\0 4', 'Peg 4'],
+  ['Carp\ud83d', 'Carp'],
+  ['Carp\udc1f', 'Carp'],
+  ['Carp 🐟\nat dawn', 'Carp 🐟\nat dawn'],
+])('removes only the invalid characters of %j', (text, expectedText) => {
+  expect(removeInvalidCharacters(text)).toBe(expectedText);
 });

@@ -1,6 +1,15 @@
-/** Trims `text` and collapses each run of whitespace to one space. */
+const UNPAIRED_SURROGATE_PATTERN = /^[\ud800-\udfff]$/;
+
+/** Pasted text can hold a NUL or an unpaired surrogate, and the server rejects both. */
+export function removeInvalidCharacters(text: string): string {
+  return Array.from(text)
+    .filter((character) => character !== '\0' && !UNPAIRED_SURROGATE_PATTERN.test(character))
+    .join('');
+}
+
+/** Removes invalid characters, trims `text` and collapses each run of whitespace to one space. */
 export function normalizeWhitespace(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
+  return removeInvalidCharacters(text).trim().replace(/\s+/g, ' ');
 }
 
 /** Returns null for blank `text`. */

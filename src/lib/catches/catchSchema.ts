@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { CatchFormValues, CatchInput } from '../../domain/catchForm';
 import { isInRange, LENGTH_CM_RANGE, MAX_NOTE_LENGTH } from '../../domain/limits';
 import type { WeightUnit } from '../../domain/records';
+import { removeInvalidCharacters } from '../../domain/text';
 import { parseDecimal } from '../../domain/units';
 import { parseWeightInput, WEIGHT_INPUT_RANGES, type WeightInput } from '../../domain/weightInput';
 import { createFormatter, type Formatter } from '../../i18n/formatter';
@@ -26,6 +27,7 @@ export function createCatchSchema(formatter: Formatter): z.ZodType<CatchInput, C
         ),
       note: z
         .string()
+        .overwrite(removeInvalidCharacters)
         .trim()
         .max(MAX_NOTE_LENGTH, t('setup.validation.tooLong', { maxLength: MAX_NOTE_LENGTH }))
         .transform((note) => (note === '' ? null : note)),
