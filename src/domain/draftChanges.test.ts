@@ -44,6 +44,13 @@ describe('appendRod', () => {
     expect(appendRod(draft, ROD_DEFAULTS).rods[2].colour).toBe(ROD_COLOURS.green);
   });
 
+  it('copies the setup of the last rod', () => {
+    const setup = { rig: 'Chod', stickMix: 'Krill', timerMinutes: 45, distance: 72 };
+    const draft = buildSessionDraft({ rods: [buildRodPlan(setup)] });
+
+    expect(appendRod(draft, ROD_DEFAULTS).rods[1]).toMatchObject(setup);
+  });
+
   it('skips a default name that is in use', () => {
     const draft = buildSessionDraft({ rods: [buildRodPlan({ name: 'Rod 2' })] });
 

@@ -1,6 +1,7 @@
 import { ROD_COLOURS } from '../constants/rodColours';
 import { MAX_ROD_COUNT } from './limits';
-import type { DistanceUnit, FishingType, RodPlan } from './records';
+import type { DistanceUnit, FishingType, RodPlan, RodSetup } from './records';
+import { pickRodSetup } from './rodSetup';
 
 export interface RodDefaults {
   fishingType: FishingType;
@@ -20,20 +21,26 @@ const DEFAULT_TIMER_MINUTES: Record<FishingType, number> = {
 
 const DEFAULT_DISTANCE: Record<DistanceUnit, number> = { m: 40, wraps: 10 };
 
-/** Returns a rod that can be cast unedited. It copies the timer and distance of the last rod. */
+/** Returns a rod that can be cast unedited. It copies the setup of the last rod. */
 export function createRodPlan(otherRods: readonly RodPlan[], defaults: RodDefaults): RodPlan {
   const lastRod = otherRods.at(-1);
   return {
+    ...(lastRod ? pickRodSetup(lastRod) : createBlankSetup(defaults)),
     name: findUnusedName(otherRods, defaults),
     colour: findUnusedColour(otherRods),
-    timerMinutes: lastRod?.timerMinutes ?? DEFAULT_TIMER_MINUTES[defaults.fishingType],
-    distance: lastRod?.distance ?? DEFAULT_DISTANCE[defaults.distanceUnit],
-    distanceUnit: lastRod?.distanceUnit ?? defaults.distanceUnit,
+    markerId: null,
+  };
+}
+
+function createBlankSetup({ fishingType, distanceUnit }: RodDefaults): RodSetup {
+  return {
+    timerMinutes: DEFAULT_TIMER_MINUTES[fishingType],
+    distance: DEFAULT_DISTANCE[distanceUnit],
+    distanceUnit,
     rig: '',
     hookBait: '',
     stickMix: null,
     groundbait: null,
-    markerId: null,
   };
 }
 

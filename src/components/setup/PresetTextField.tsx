@@ -32,6 +32,12 @@ export function PresetTextField({
     ({ value }) => createGroupingKey(value) === createGroupingKey(inputText),
   );
 
+  /** Tackle is optional, so pressing its selected value clears the field. */
+  function selectPreset(value: string): void {
+    const shouldClear = name !== 'timerMinutes' && value === matchingPreset?.value;
+    setValue(name, shouldClear ? '' : value, { shouldDirty: true, shouldValidate: true });
+  }
+
   return (
     <View style={styles.field}>
       <FormTextField
@@ -47,7 +53,7 @@ export function PresetTextField({
           layout="scroll"
           options={presets}
           value={matchingPreset?.value ?? null}
-          onChange={(value) => setValue(name, value, { shouldDirty: true, shouldValidate: true })}
+          onChange={selectPreset}
         />
       )}
     </View>

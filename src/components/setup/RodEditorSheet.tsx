@@ -36,7 +36,7 @@ interface RodEditorSheetProps {
   onRemove?: () => void;
 }
 
-const TIMER_PRESET_MINUTES = [5, 10, 20, 30, 45, 60, 90, 120, 240, 480];
+const TIMER_PRESET_MINUTES = [2, 3, 5, 10, 15, 20, 30, 45, 60, 90, 120, 240, 480];
 
 export function RodEditorSheet({
   title,
