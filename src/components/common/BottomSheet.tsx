@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -32,6 +33,7 @@ interface BottomSheetProps {
 export function BottomSheet({ title, onClose, children, footer }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { dragGesture, animatedStyle } = useSheetMotion(onClose);
   const safeAreaStyle = {
@@ -41,6 +43,8 @@ export function BottomSheet({ title, onClose, children, footer }: BottomSheetPro
 
   return (
     <Modal
+      // A modal would also cover a screen that opens later: the Paywall, or Live Session.
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
