@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDoubleTapFilter } from '../../hooks/useDoubleTapFilter';
 import { useInAppAlert } from '../../hooks/useInAppAlert';
 import { useLogMutation } from '../../hooks/useLogMutation';
 import { applyRodCommand } from '../../lib/session/applyRodCommand';
@@ -19,7 +20,13 @@ export function InAppAlertBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { alert, dismissAlert } = useInAppAlert();
   const rodCommand = useLogMutation(applyRodCommand);
+  const isDoubleTap = useDoubleTapFilter();
   useAnnouncement(alert?.title);
+  function recastRod(rodId: string): void {
+    // The second tap would land on the banner of the next expired rod.
+    if (!isDoubleTap('recast')) rodCommand.mutate({ type: 'recast', rodId });
+  }
+
   if (alert === undefined) return null;
 
   return (
@@ -37,7 +44,7 @@ export function InAppAlertBanner(): ReactElement | null {
           label={t('alerts.recast')}
           isCompact
           isBusy={rodCommand.isPending}
-          onPress={() => rodCommand.mutate({ type: 'recast', rodId: alert.rodId })}
+          onPress={() => recastRod(alert.rodId)}
         />
         <IconButton icon="close" label={t('alerts.dismiss')} onPress={dismissAlert} />
       </Card>
