@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../src/components/common/EmptyState';
+import { Notice } from '../../src/components/common/Notice';
 import { QueryView } from '../../src/components/common/QueryView';
 import { ScreenContainer } from '../../src/components/common/ScreenContainer';
 import { ScreenHeader } from '../../src/components/common/ScreenHeader';
@@ -40,7 +41,8 @@ export default function RodSetupScreen(): ReactElement {
     );
   }
 
-  const { draft, draftSpotName, hasDefaultSetup, hasRunningSession } = sourcesQuery.data;
+  const { draft, draftSpotName, isDraftSpotDeleted, hasDefaultSetup, hasRunningSession } =
+    sourcesQuery.data;
   return (
     <ScreenContainer
       header={
@@ -57,9 +59,19 @@ export default function RodSetupScreen(): ReactElement {
         />
       }
       footer={
-        <RodSetupFooter hasDefaultSetup={hasDefaultSetup} hasRunningSession={hasRunningSession} />
+        <RodSetupFooter
+          hasDefaultSetup={hasDefaultSetup}
+          canStart={!hasRunningSession && !isDraftSpotDeleted}
+        />
       }
     >
+      {isDraftSpotDeleted && (
+        <Notice
+          icon="location-outline"
+          message={t('setup.draft.spotDeleted')}
+          action={{ label: t('setup.draft.pickSpot'), onPress: openNewSession }}
+        />
+      )}
       <RodSetupNotices draft={draft} hasRunningSession={hasRunningSession} />
       <DraftEditor draft={draft} />
       <DiscardDraftButton />

@@ -58,6 +58,36 @@ describe('Clone last', () => {
   });
 });
 
+describe('a draft whose spot has been deleted', () => {
+  async function resumeDraft() {
+    const app = await createAppWithPastSession();
+    const deletedSpot = buildSpot({ name: 'Mill Pool', deleted: true });
+    await insertRecords(app.context, { spot: [deletedSpot] });
+    await writeSessionDraft(app.context.database, buildSessionDraft({ spotId: deletedSpot.id }));
+    await app.launchApp();
+    await pressButton('Continue');
+    return app;
+  }
+
+  it('cannot be started', async () => {
+    await resumeDraft();
+
+    expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+  });
+
+  it('starts with its rods at another spot', async () => {
+    const { context } = await resumeDraft();
+
+    await pressButton('Pick a spot');
+    await pressButton('Set up rods');
+    await pressButton('Start');
+
+    expect(await listLiveSessions(context)).toMatchObject([
+      { session: { spotId: spot.id }, rods: [{ name: 'Left' }] },
+    ]);
+  });
+});
+
 describe('Use default', () => {
   it('sets up the default rods', async () => {
     const { context, launchApp } = await createAppWithPastSession();

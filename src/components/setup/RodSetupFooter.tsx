@@ -9,13 +9,10 @@ import { ButtonRow } from '../common/ButtonRow';
 
 interface RodSetupFooterProps {
   hasDefaultSetup: boolean;
-  hasRunningSession: boolean;
+  canStart: boolean;
 }
 
-export function RodSetupFooter({
-  hasDefaultSetup,
-  hasRunningSession,
-}: RodSetupFooterProps): ReactElement {
+export function RodSetupFooter({ hasDefaultSetup, canStart }: RodSetupFooterProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
@@ -55,7 +52,7 @@ export function RodSetupFooter({
         label={t('setup.rods.start')}
         icon="play"
         isBusy={startMutation.isPending || startMutation.isSuccess}
-        isDisabled={hasRunningSession}
+        isDisabled={!canStart}
         onPress={startSession}
       />
     </ButtonRow>

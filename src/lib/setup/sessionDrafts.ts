@@ -19,6 +19,7 @@ import { listMarkerPlans } from './spotHistory';
 export interface SetupSources {
   draft: SessionDraft | null;
   draftSpotName: string | null;
+  isDraftSpotDeleted: boolean;
   lastSession: Session | null;
   hasDefaultSetup: boolean;
   hasRunningSession: boolean;
@@ -37,6 +38,7 @@ export async function loadSetupSources({ database }: AccountContext): Promise<Se
   return {
     draft,
     draftSpotName: draftSpot?.name ?? null,
+    isDraftSpotDeleted: draftSpot?.deleted ?? false,
     lastSession: await findLastEndedSession(database),
     hasDefaultSetup: (await findDefaultSetup(database)) !== null,
     hasRunningSession: (await listRunningSessions(database)).length > 0,

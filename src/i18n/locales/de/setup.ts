@@ -19,6 +19,8 @@ export const setup = {
     replace: 'Ersetzen',
     replaceTitle: 'Angefangenes Setup ersetzen?',
     replaceMessage: 'Du hast Ruten für eine Session eingerichtet, die noch nicht gestartet ist.',
+    spotDeleted: 'Dieser Platz wurde gelöscht. Deine Ruten bleiben erhalten.',
+    pickSpot: 'Platz wählen',
     missingTitle: 'Kein angefangenes Setup',
     missingMessage: 'Wähle zuerst einen Platz und richte dann deine Ruten ein.',
   },

@@ -19,6 +19,8 @@ export const setup = {
     replace: 'Replace',
     replaceTitle: 'Replace your setup in progress?',
     replaceMessage: 'You set up rods for a session that you haven’t started.',
+    spotDeleted: 'This spot has been deleted. Your rods are kept.',
+    pickSpot: 'Pick a spot',
     missingTitle: 'No setup in progress',
     missingMessage: 'Pick a spot, then set up your rods.',
   },

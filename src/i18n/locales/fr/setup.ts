@@ -21,6 +21,8 @@ export const setup = {
     replace: 'Remplacer',
     replaceTitle: 'Remplacer la préparation en cours\u00A0?',
     replaceMessage: 'Vous avez monté des cannes pour une session qui n’a pas commencé.',
+    spotDeleted: 'Ce spot a été supprimé. Vos cannes sont conservées.',
+    pickSpot: 'Choisir un spot',
     missingTitle: 'Aucune session en préparation',
     missingMessage: 'Choisissez un spot, puis montez vos cannes.',
   },

@@ -19,6 +19,8 @@ export const setup = {
     replace: 'Vervangen',
     replaceTitle: 'Je huidige setup vervangen?',
     replaceMessage: 'Je hebt hengels opgetuigd voor een sessie die nog niet is gestart.',
+    spotDeleted: 'Deze stek is verwijderd. Je hengels blijven bewaard.',
+    pickSpot: 'Kies een stek',
     missingTitle: 'Geen setup in voorbereiding',
     missingMessage: 'Kies een stek en tuig dan je hengels op.',
   },

@@ -21,6 +21,8 @@ export const setup = {
     replace: 'Zastąp',
     replaceTitle: 'Zastąpić przygotowywany zestaw?',
     replaceMessage: 'Masz ustawione wędki na zasiadkę, która się jeszcze nie zaczęła.',
+    spotDeleted: 'To łowisko zostało usunięte. Twoje wędki pozostają bez zmian.',
+    pickSpot: 'Wybierz inne',
     missingTitle: 'Brak zasiadki w przygotowaniu',
     missingMessage: 'Najpierw wybierz łowisko, potem ustaw wędki.',
   },

@@ -20,6 +20,8 @@ export const setup = {
     replace: 'Înlocuiește',
     replaceTitle: 'Înlocuiești partida în pregătire?',
     replaceMessage: 'Ai pregătit lansete pentru o partidă pe care nu ai început-o.',
+    spotDeleted: 'Acest loc a fost șters. Lansetele tale se păstrează.',
+    pickSpot: 'Alege un loc',
     missingTitle: 'Nicio partidă în pregătire',
     missingMessage: 'Alege un loc, apoi pregătește lansetele.',
   },
