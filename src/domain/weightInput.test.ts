@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { convertPoundsOuncesToKg } from './units';
-import { createEmptyWeightInput, createWeightInput, parseWeightInput } from './weightInput';
+import {
+  createEmptyWeightInput,
+  createWeightInput,
+  getInitialWeightPart,
+  parseWeightInput,
+} from './weightInput';
 
 const parseKilograms = (kilograms: string) =>
   parseWeightInput({ ...createEmptyWeightInput('kg'), kilograms });
@@ -65,3 +70,15 @@ describe('createWeightInput', () => {
     expect(parseWeightInput(input).status).toBe('valid');
   });
 });
+
+it.each([
+  ['kg', 0.2, 'kilograms'],
+  ['lb', null, 'pounds'],
+  ['lb', 0.5, 'pounds'],
+  ['lb', 0.2, 'ounces'],
+] as const)(
+  'in %s, after a last weight of %s kg, focuses %s',
+  (unit, lastWeightKg, expectedPart) => {
+    expect(getInitialWeightPart(unit, lastWeightKg)).toBe(expectedPart);
+  },
+);

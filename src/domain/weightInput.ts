@@ -27,6 +27,14 @@ export function createEmptyWeightInput(unit: WeightUnit): WeightInput {
   return { unit, kilograms: '', pounds: '', ounces: '' };
 }
 
+/** Returns the part to focus first. After a fish of under a pound, another is the likeliest. */
+export function getInitialWeightPart(unit: WeightUnit, lastWeightKg: number | null): WeightPart {
+  if (unit === 'kg') return 'kilograms';
+  const wasUnderOnePound =
+    lastWeightKg !== null && convertKgToPoundsOunces(lastWeightKg).pounds === 0;
+  return wasUnderOnePound ? 'ounces' : 'pounds';
+}
+
 /** Rounds to the gram or the ounce, so parsing the result need not return `weightKg`. */
 export function createWeightInput(
   weightKg: number,

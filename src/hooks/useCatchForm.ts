@@ -15,13 +15,21 @@ import { usePhotoImport, type PhotoImport } from './usePhotoImport';
 
 export type CatchFormControl = Control<CatchFormValues, unknown, CatchInput>;
 
+type SubmitAction = 'save' | 'saveAndRecast';
+
+interface Submission {
+  input: CatchInput;
+  action: SubmitAction;
+}
+
 interface CatchFormState {
   control: CatchFormControl;
   values: CatchFormValues;
   photoImport: PhotoImport;
-  isSaving: boolean;
+  /** The action that is being saved, until the form has closed. */
+  pendingAction: SubmitAction | null;
   selectRod: (rodId: string) => void;
-  submitForm: () => void;
+  submitForm: (action: SubmitAction) => void;
 }
 
 /** `source` must not change while the form is open. */
@@ -51,10 +59,15 @@ export function useCatchForm(
     shouldRecoverPhotos: restoredDraft?.isPickerOpen ?? false,
   });
 
-  const saveMutation = useLogMutation((context, input: CatchInput) =>
+  const saveMutation = useLogMutation((context, { input, action }: Submission) =>
     target.type === 'catch'
       ? updateCatch(context, { catchId, initialInput: schema.parse(initialValues), input })
-      : createCatch(context, { catchId, targetId: target.id, input }),
+      : createCatch(context, {
+          catchId,
+          targetId: target.id,
+          input,
+          shouldRecast: action === 'saveAndRecast',
+        }),
   );
 
   const isPickerOpen = photoImport.isImporting;
@@ -65,13 +78,20 @@ export function useCatchForm(
   const hasInput = restoredDraft !== null || formState.isDirty || isPickerOpen;
   const disableDiscardGuard = useCatchDraftStorage(draft, hasInput && !saveMutation.isSuccess);
 
-  function saveCatch(input: CatchInput): void {
-    saveMutation.mutate(input, {
+  function saveCatch(submission: Submission): void {
+    saveMutation.mutate(submission, {
       onSuccess: () => {
         disableDiscardGuard();
-        onSaved(input);
+        onSaved(submission.input);
       },
     });
+  }
+
+  function submitForm(action: SubmitAction): void {
+    void handleSubmit(
+      (input) => saveCatch({ input, action }),
+      () => services.playHaptic('warning'),
+    )();
   }
 
   /** A time that the angler has not changed follows the rod, because each rod has its own bite. */
@@ -87,8 +107,9 @@ export function useCatchForm(
     control,
     values,
     photoImport,
-    isSaving: saveMutation.isPending || saveMutation.isSuccess,
+    pendingAction:
+      saveMutation.isPending || saveMutation.isSuccess ? saveMutation.variables.action : null,
     selectRod,
-    submitForm: () => void handleSubmit(saveCatch, () => services.playHaptic('warning'))(),
+    submitForm,
   };
 }

@@ -22,10 +22,12 @@ export interface RecentTimerChange {
 
 interface RodControls {
   sendCommand: (rod: Rod, type: CardCommandType) => void;
-  /** The result of the last command, for as long as it offers follow-up actions. */
+  /** The last bite, for as long as it waits for its outcome. */
   recentBite: RecentBite | null;
+  /** The last timer change, for as long as it can be undone. */
   recentTimerChange: RecentTimerChange | null;
-  clearResult: () => void;
+  /** Keeps the bite of any other rod, whose fish may still be on the line. */
+  clearResults: (rod: Rod) => void;
 }
 
 const UNDO_TIMEOUT_MS = 8 * SECOND_MS;
@@ -41,19 +43,22 @@ export function useRodControls(): RodControls {
   const [recentTimerChange, setRecentTimerChange] =
     useExpiringState<RecentTimerChange>(UNDO_TIMEOUT_MS);
 
-  function clearResult(): void {
-    setRecentBite(null);
+  function clearResults(rod: Rod): void {
+    if (recentBite?.rod.id === rod.id) setRecentBite(null);
     setRecentTimerChange(null);
   }
 
   function showResult(rod: Rod, type: CardCommandType, result: RodCommandResult): void {
-    clearResult();
+    setRecentTimerChange(null);
     playHaptic(type === 'bite' ? 'success' : 'selection');
     if (result.status === 'biteSaved') setRecentBite({ rod, bite: result.bite });
     if (result.status !== 'timerChanged' || type === 'bite' || type === 'pause') return;
     // Pause and resume undo each other.
     const isResume = type === 'start' && result.change.openedCastId === null;
-    if (!isResume) setRecentTimerChange({ type, change: result.change });
+    if (isResume) return;
+
+    clearResults(rod);
+    setRecentTimerChange({ type, change: result.change });
   }
 
   function sendCommand(rod: Rod, type: CardCommandType): void {
@@ -66,5 +71,5 @@ export function useRodControls(): RodControls {
     );
   }
 
-  return { sendCommand, recentBite, recentTimerChange, clearResult };
+  return { sendCommand, recentBite, recentTimerChange, clearResults };
 }

@@ -1,16 +1,19 @@
 import { screen } from 'expo-router/testing-library';
+import { ROD_COLOURS } from '../../src/constants/rodColours';
 import { getRecord } from '../../src/db/records';
 import { listSessionBites } from '../../src/db/tables/bites';
 import { listRunningSessions } from '../../src/db/tables/sessions';
+import type { SessionDraft } from '../../src/domain/sessionDraft';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
-import { buildSession, NOW } from '../builders';
+import { buildRodPlan, buildSession, NOW } from '../builders';
+import { typeText } from '../catchScreens';
 import { advanceTime, createTestApp } from '../createTestApp';
 import { insertRecords, startTestSession } from '../logFixtures';
 import { pressButton, pressRadio } from '../screenActions';
 
-async function openLiveSession() {
+async function openLiveSession(draft: Partial<SessionDraft> = {}) {
   const { context, services, launchApp } = await createTestApp();
-  const { session } = await startTestSession(context);
+  const { session } = await startTestSession(context, draft);
   await launchApp('/session/live');
   return {
     context,
@@ -93,6 +96,34 @@ describe('the bite panel', () => {
     expect(await listBites()).toEqual([]);
   });
 
+  it('stays open while the rod is paused', async () => {
+    await openBitePanel();
+
+    await pressButton('Pause Left');
+
+    expect(screen.getByRole('button', { name: 'Lost' })).toBeOnTheScreen();
+  });
+
+  it('returns after the Undo panel of another rod', async () => {
+    const rods = [buildRodPlan(), buildRodPlan({ name: 'Right', colour: ROD_COLOURS.blue })];
+    await openLiveSession({ rods });
+    await pressButton('Bite on Left');
+
+    await pressButton('Stop Right');
+    await pressButton('Close');
+
+    expect(screen.getByText(/Bite on Left saved/)).toBeOnTheScreen();
+  });
+
+  it('does not return after its own rod is recast', async () => {
+    await openBitePanel();
+
+    await pressButton('Recast Left');
+    await advanceTime(10_000);
+
+    expect(screen.queryByText(/Bite on Left saved/)).not.toBeOnTheScreen();
+  });
+
   it('takes the rod out of the water on "Reel in to recast"', async () => {
     await openBitePanel();
 
@@ -100,6 +131,45 @@ describe('the bite panel', () => {
 
     expect(screen.getByText('Out of the water')).toBeOnTheScreen();
   });
+});
+
+describe('a catch', () => {
+  async function logCatchAfterFiveMinutes(saveButtonName: string) {
+    await openLiveSession();
+    jest.setSystemTime(NOW + 5 * MINUTE_MS);
+    await pressButton('Catch on Left');
+    await typeText('Weight in kg', '2');
+    await pressButton(saveButtonName);
+  }
+
+  it.each([
+    ['Save catch', '15:00'],
+    ['Save and recast', '20:00'],
+  ])('after "%s" leaves the timer at %s', async (saveButtonName, expectedCountdown) => {
+    await logCatchAfterFiveMinutes(saveButtonName);
+
+    expect(screen.getByText(expectedCountdown)).toBeOnTheScreen();
+  });
+
+  it('can be corrected without leaving the session', async () => {
+    await logCatchAfterFiveMinutes('Save catch');
+
+    await pressButton(/Last catch/);
+    await pressButton('Edit catch');
+    await typeText('Weight in kg', '3');
+    await pressButton('Save catch');
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: /Last catch/ })).toHaveTextContent(/3.0 kg/);
+  });
+});
+
+it('opens the timeline of the running session', async () => {
+  const { session } = await openLiveSession();
+
+  await pressButton(/Timeline/);
+
+  expect(screen).toHavePathname(`/session/${session.id}`);
 });
 
 describe('ending the session', () => {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CatchInput } from '../../domain/catchForm';
+import { getInitialWeightPart } from '../../domain/weightInput';
 import { useCatchForm } from '../../hooks/useCatchForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -8,6 +9,7 @@ import { useToast } from '../../hooks/useToast';
 import type { CatchFormSource } from '../../lib/catches/catchFormSource';
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { FormTextField } from '../common/FormTextField';
 import { Notice } from '../common/Notice';
 import { ScreenContainer } from '../common/ScreenContainer';
@@ -32,6 +34,8 @@ export function CatchForm({ initialSource }: { initialSource: CatchFormSource })
 
   const isEditing = source.target.type === 'catch';
   const hasRodChoice = isEditing || source.target.type === 'session';
+  const canRecast = source.target.type === 'rod' && source.session.state === 'running';
+  const isBusy = form.pendingAction !== null || form.photoImport.isImporting;
   const rod = source.rods.find(({ id }) => id === values.rodId);
 
   function closeForm({ species, weightKg }: CatchInput): void {
@@ -53,17 +57,35 @@ export function CatchForm({ initialSource }: { initialSource: CatchFormSource })
         />
       }
       footer={
-        <Button
-          label={t('catches.save')}
-          isBusy={form.isSaving}
-          isDisabled={form.photoImport.isImporting}
-          onPress={form.submitForm}
-        />
+        <ButtonRow>
+          {canRecast && (
+            <Button
+              label={t('live.saveAndRecast')}
+              variant="raised"
+              isBusy={form.pendingAction === 'saveAndRecast'}
+              isDisabled={isBusy}
+              onPress={() => form.submitForm('saveAndRecast')}
+            />
+          )}
+          <Button
+            label={t('catches.save')}
+            isBusy={form.pendingAction === 'save'}
+            isDisabled={isBusy}
+            onPress={() => form.submitForm('save')}
+          />
+        </ButtonRow>
       }
     >
       {source.draft && <Notice icon="refresh" message={t('catches.draft.restored')} />}
       {rod && <CastCaption rod={rod} at={values.time.at} />}
-      <WeightField control={control} shouldAutoFocus={!isEditing && !source.draft}>
+      <WeightField
+        control={control}
+        autoFocusPart={
+          isEditing || source.draft
+            ? null
+            : getInitialWeightPart(values.weight.unit, source.lastWeightKg)
+        }
+      >
         <PersonalBestBadge source={source} species={values.species} weight={values.weight} />
       </WeightField>
       <SpeciesField control={control} source={source} />

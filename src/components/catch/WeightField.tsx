@@ -18,16 +18,12 @@ const WEIGHT_PARTS: Record<WeightUnit, WeightPart[]> = {
 
 interface WeightFieldProps {
   control: CatchFormControl;
-  shouldAutoFocus: boolean;
+  autoFocusPart: WeightPart | null;
   /** Shown below the weight while it has no error. */
   children: ReactNode;
 }
 
-export function WeightField({
-  control,
-  shouldAutoFocus,
-  children,
-}: WeightFieldProps): ReactElement {
+export function WeightField({ control, autoFocusPart, children }: WeightFieldProps): ReactElement {
   const { t } = useTranslation();
   const {
     field: { value: weight, onChange, ref: registerInput },
@@ -57,7 +53,7 @@ export function WeightField({
               ref={partIndex === 0 ? setFirstInput : undefined}
               part={part}
               value={weight[part]}
-              autoFocus={shouldAutoFocus && partIndex === 0}
+              autoFocus={part === autoFocusPart}
               onChangeText={(text) => onChange({ ...weight, [part]: text })}
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}

@@ -15,18 +15,19 @@ import { BitePanel } from './BitePanel';
 import { ChangeSetupSheet } from './ChangeSetupSheet';
 import { LiveSessionHeader } from './LiveSessionHeader';
 import { SessionConflictCard } from './SessionConflictCard';
+import { TimelineLinks } from './TimelineLinks';
 import { UndoPanel } from './UndoPanel';
 
 /** Lets the last control scroll clear of the bite panel. */
 const PANEL_CLEARANCE = 88;
 
 export function LiveSessionView({ liveSession }: { liveSession: LiveSession }): ReactElement {
-  const { sendCommand, recentBite, recentTimerChange, clearResult } = useRodControls();
+  const { sendCommand, recentBite, recentTimerChange, clearResults } = useRodControls();
   const openCatchForm = useOpenCatchForm();
   const [editedRod, setEditedRod] = useState<Rod | null>(null);
 
   function openCatchEntry(rod: Rod): void {
-    clearResult();
+    clearResults(rod);
     openCatchForm({ type: 'rod', id: rod.id });
   }
 
@@ -46,17 +47,23 @@ export function LiveSessionView({ liveSession }: { liveSession: LiveSession }): 
         <UnsavedCatchNotices />
         <AlertPermissionNotice />
         <ExactAlarmNotice />
+        <TimelineLinks liveSession={liveSession} />
         {liveSession.rods.length < MAX_ROD_COUNT && <AddRodButton liveSession={liveSession} />}
         <View style={{ height: PANEL_CLEARANCE }} />
       </ScreenContainer>
-      {recentBite && (
+      {recentBite && !recentTimerChange && (
         <BitePanel
           {...recentBite}
           onReelIn={() => sendCommand(recentBite.rod, 'reelIn')}
-          onClose={clearResult}
+          onClose={() => clearResults(recentBite.rod)}
         />
       )}
-      {recentTimerChange && <UndoPanel {...recentTimerChange} onClose={clearResult} />}
+      {recentTimerChange && (
+        <UndoPanel
+          {...recentTimerChange}
+          onClose={() => clearResults(recentTimerChange.change.previousRod)}
+        />
+      )}
       {editedRod && (
         <ChangeSetupSheet
           rod={editedRod}

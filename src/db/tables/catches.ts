@@ -36,3 +36,10 @@ export function listSessionCatches(executor: SqlExecutor, sessionId: string): Pr
     sessionId,
   });
 }
+
+export function findLastCatch(executor: SqlExecutor, sessionId: string): Promise<Catch | null> {
+  return executor.getFirst(
+    `${SELECT_CATCHES} WHERE session_id = :sessionId ORDER BY at DESC, id DESC LIMIT 1`,
+    { sessionId },
+  );
+}

@@ -1,4 +1,5 @@
 import { deleteCatchDraft } from '../../db/catchDrafts';
+import { markSessionControlled } from '../../db/controlledSessions';
 import { findRecord, getRecord } from '../../db/records';
 import type { CatchInput } from '../../domain/catchForm';
 import { hasEditedFields, pickEditedFields } from '../../domain/editedFields';
@@ -6,6 +7,7 @@ import type { Bite, Catch, Session } from '../../domain/records';
 import type { AccountContext } from '../account/accountContext';
 import { writeLog, type LogWriter } from '../log/writeLog';
 import { getEditableSession } from '../session/editableSession';
+import { changeTimer } from '../session/timerChanges';
 import { saveCatchPhotos } from './catchPhotos';
 import { assertCatchDetails, hasCatch, landBite, resolveEventPosition } from './rodEvents';
 
@@ -15,6 +17,8 @@ interface CatchCreation {
   /** The id of the form's target, whose draft is deleted. */
   targetId: string;
   input: CatchInput;
+  /** Also recasts the catch's rod, unless the session has ended. */
+  shouldRecast?: boolean;
 }
 
 interface CatchUpdate {
@@ -26,7 +30,7 @@ interface CatchUpdate {
 
 export function createCatch(
   context: AccountContext,
-  { catchId, targetId, input }: CatchCreation,
+  { catchId, targetId, input, shouldRecast = false }: CatchCreation,
 ): Promise<void> {
   return writeLog(context, async (writer) => {
     if ((await findRecord(writer.transaction, 'catch', catchId)) !== null) return;
@@ -43,6 +47,11 @@ export function createCatch(
     );
     await saveCatchPhotos(writer, catchRecord, { initialPhotoIds: [], photoIds });
     await deleteCatchDraft(writer.transaction, targetId);
+
+    if (shouldRecast && session.state === 'running') {
+      await changeTimer(writer, rod, 'recast', writer.now);
+      await markSessionControlled(writer.transaction, session.id);
+    }
   });
 }
 

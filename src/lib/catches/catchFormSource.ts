@@ -2,6 +2,7 @@ import { readCatchDraft } from '../../db/catchDrafts';
 import type { SqlExecutor } from '../../db/database';
 import { listRecentSpecies } from '../../db/recentSpecies';
 import { findRecord } from '../../db/records';
+import { findLastCatch } from '../../db/tables/catches';
 import { listCatchPhotos } from '../../db/tables/photos';
 import { listSessionRods } from '../../db/tables/rods';
 import {
@@ -30,6 +31,8 @@ export interface CatchFormSource {
   /** The bites that a new catch can take its time from: at most one for each rod. */
   attachableBites: Bite[];
   recentSpecies: string[];
+  /** The weight of the session's latest catch. */
+  lastWeightKg: number | null;
   draft: CatchDraft | null;
 }
 
@@ -71,6 +74,7 @@ export async function findCatchFormSource(
     photos: await listCatchPhotos(database, catchId),
     attachableBites: isNewLiveCatch ? await listAttachableBites(database, rods, now) : [],
     recentSpecies: await listRecentSpecies(database),
+    lastWeightKg: (await findLastCatch(database, session.id))?.weightKg ?? null,
     draft: await readCatchDraft(database, target.id),
   };
 }

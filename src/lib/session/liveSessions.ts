@@ -4,10 +4,11 @@ import type { SqlExecutor } from '../../db/database';
 import { getLastActionTime } from '../../db/lastAction';
 import { getSessionSummary } from '../../db/sessionSummaries';
 import { listSessionBites } from '../../db/tables/bites';
+import { findLastCatch } from '../../db/tables/catches';
 import { listSessionMarkers } from '../../db/tables/markers';
 import { listSessionRods } from '../../db/tables/rods';
 import { listRunningSessions } from '../../db/tables/sessions';
-import type { Marker, Rod, Session } from '../../domain/records';
+import type { Catch, Marker, Rod, Session } from '../../domain/records';
 import type { SessionSummary } from '../../domain/sessionSummary';
 import type { AccountContext } from '../account/accountContext';
 
@@ -18,6 +19,7 @@ export interface LiveSession {
   summary: SessionSummary;
   rods: LiveRod[];
   markers: Marker[];
+  lastCatch: Catch | null;
   lastActionAt: number;
 }
 
@@ -45,6 +47,7 @@ async function loadLiveSession(executor: SqlExecutor, session: Session): Promise
       biteCount: bites.filter(({ rodId }) => rodId === rod.id).length,
     })),
     markers: await listSessionMarkers(executor, session.id),
+    lastCatch: await findLastCatch(executor, session.id),
     lastActionAt: await getLastActionTime(executor, session),
   };
 }

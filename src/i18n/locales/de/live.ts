@@ -31,6 +31,7 @@ export const live = {
   missed: 'Fehlbiss',
   lost: 'Verloren',
   reelIn: 'Einholen',
+  lastCatch: 'Letzter Fang',
   addRod: 'Rute hinzufügen',
   addAndCast: 'Hinzufügen und auswerfen',
   saveAndRecast: 'Speichern und neu werfen',

@@ -33,6 +33,7 @@ export const live = {
   missed: 'Missed',
   lost: 'Lost',
   reelIn: 'Reel in to recast',
+  lastCatch: 'Last catch',
   addRod: 'Add rod',
   addAndCast: 'Add and cast',
   saveAndRecast: 'Save and recast',

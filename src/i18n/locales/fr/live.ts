@@ -31,6 +31,7 @@ export const live = {
   missed: 'Raté',
   lost: 'Décroché',
   reelIn: 'Ramener',
+  lastCatch: 'Dernière prise',
   addRod: 'Ajouter une canne',
   addAndCast: 'Ajouter et lancer',
   saveAndRecast: 'Enregistrer et relancer',

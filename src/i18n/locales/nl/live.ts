@@ -31,6 +31,7 @@ export const live = {
   missed: 'Gemist',
   lost: 'Verspeeld',
   reelIn: 'Indraaien',
+  lastCatch: 'Laatste vangst',
   addRod: 'Hengel toevoegen',
   addAndCast: 'Toevoegen en inwerpen',
   saveAndRecast: 'Opslaan en inwerpen',

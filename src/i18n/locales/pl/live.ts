@@ -31,6 +31,7 @@ export const live = {
   missed: 'Puste',
   lost: 'Spinka',
   reelIn: 'Zwiń zestaw',
+  lastCatch: 'Ostatnia ryba',
   addRod: 'Dodaj wędkę',
   addAndCast: 'Dodaj i zarzuć',
   saveAndRecast: 'Zapisz i przerzuć',

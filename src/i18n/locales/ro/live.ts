@@ -31,6 +31,7 @@ export const live = {
   missed: 'Ratat',
   lost: 'Scăpat',
   reelIn: 'Recuperează',
+  lastCatch: 'Ultima captură',
   addRod: 'Adaugă lansetă',
   addAndCast: 'Adaugă și lansează',
   saveAndRecast: 'Salvează și relansează',
