@@ -32,6 +32,7 @@ for (const locale of ['de', 'pl'] as const) {
     test('a running session', async ({ page, apiUrl, credentials, openSignedIn }) => {
       await pushTestRecords(apiUrl, credentials, buildRunningSession());
       await openSignedIn(page);
+      await expect(page.getByText('Sample weather data')).toBeVisible();
       await captureScreen(page, 'home-active-session', t('home.fishingNow'));
 
       await clickButton(page, t('home.openSession'));
@@ -47,23 +48,21 @@ for (const locale of ['de', 'pl'] as const) {
     });
 
     test('setting up a session', async ({ samplePage: page }) => {
-      await captureScreen(page, 'home', t('forecast.strip.open'));
+      await captureScreen(page, 'home', 'Sample weather data');
 
       await clickButton(page, t('setup.actions.newSession'));
-      await captureScreen(page, 'new-session', t('setup.newSession.pickOnMap'));
-      await captureScreen(page, 'new-session-suggestion', t('setup.suggestion.title'));
+      await captureScreen(page, 'new-session', t('setup.suggestion.title'));
 
       await page.getByRole('button', { name: t('setup.suggestion.apply'), exact: true }).click();
       await captureScreen(page, 'rod-setup', t('setup.rods.saveAsDefault'));
 
       await page.getByRole('button', { name: /^Left/ }).click();
       await captureScreen(page, 'rod-editor', t('setup.rodEditor.colour'));
-      await captureScreen(page, 'rod-editor-tackle', t('setup.rodEditor.remove'));
     });
 
     test('the tabs', async ({ samplePage: page }) => {
       await page.getByRole('tab', { name: t('tabs.history') }).click();
-      await captureScreen(page, 'history', 'Mill Pool');
+      await captureScreen(page, 'history', 'Weir Meadow');
 
       await page.getByRole('tab', { name: t('tabs.analytics') }).click();
       await captureScreen(page, 'analytics', t('analytics.hours.title'));
@@ -79,6 +78,10 @@ for (const locale of ['de', 'pl'] as const) {
 
       await page.goto(`/session/${session.id}`);
       await captureScreen(page, 'session-detail', t('sessionDetail.rods.heading'));
+      await captureScreen(page, 'session-timeline', t('sessionDetail.timeline.addCatch'));
+
+      await clickButton(page, t('sharing.preview'));
+      await captureScreen(page, 'share-preview', t('sharing.options.spotName'));
 
       await page.goto(`/catch/${photos[0].catchId}`);
       await captureScreen(page, 'catch', t('weather.reading.pressure'));
@@ -88,6 +91,7 @@ for (const locale of ['de', 'pl'] as const) {
 
       await clickButton(page, t('spots.detail.forecast'));
       await captureScreen(page, 'forecast', t('forecast.windows.heading'));
+      await captureScreen(page, 'forecast-hourly', '23:00');
     });
 
     test.describe('without a subscription', () => {
