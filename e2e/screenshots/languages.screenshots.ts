@@ -33,7 +33,7 @@ for (const locale of ['de', 'pl'] as const) {
       await pushTestRecords(apiUrl, credentials, buildRunningSession());
       await openSignedIn(page);
       await expect(page.getByText('Sample weather data')).toBeVisible();
-      await captureScreen(page, 'home-active-session', t('home.fishingNow'));
+      await captureScreen(page, 'home-active-session', t('setup.actions.cloneLast'));
 
       await clickButton(page, t('home.openSession'));
       await clickButton(page, t('live.commandLabels.bite', { rodName: 'Left' }));
@@ -99,7 +99,7 @@ for (const locale of ['de', 'pl'] as const) {
 
       test('Settings and the Paywall', async ({ signedInPage: page }) => {
         await clickButton(page, t('home.settings'));
-        await captureScreen(page, 'settings', t('preferences.title'));
+        await captureScreen(page, 'settings', t('preferences.weightUnits.kg'));
         await captureScreen(page, 'settings-account', t('settings.deleteAccount.action'));
 
         await page.goto('/paywall');

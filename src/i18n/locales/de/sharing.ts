@@ -12,7 +12,7 @@ export const sharing = {
     setupHint: 'Rig, Köder und Stickmix',
     quickShareHint: 'Direktes Teilen lässt beides immer weg. Koordinaten werden nie geteilt.',
   },
-  bestFish: 'Schwerster: {{species}}, {{weight}}',
+  bestFish: 'Top: {{species}}, {{weight}}',
   totalWeight: 'Gesamtgewicht',
   session: {
     blank: 'Schneider',

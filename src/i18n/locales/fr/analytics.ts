@@ -12,7 +12,7 @@ export const analytics = {
     label: 'Période',
     week: 'Semaine',
     month: 'Mois',
-    year: 'Année',
+    year: 'An',
     custom: 'Autre',
     allTime: 'Depuis le début',
     previous: 'Période précédente',

@@ -38,7 +38,7 @@ export const forecast = {
     noReadings: 'Le service météo n’a pas encore de données pour ce jour.',
   },
   hourly: 'Par heure',
-  updated: 'Actualisé {{age}}',
+  updated: 'MàJ {{age}}',
   scoring: {
     open: 'Voir le calcul',
     title: 'Calcul de l’activité',

@@ -13,7 +13,7 @@ export const sharing = {
     quickShareHint:
       'Le partage direct omet toujours les deux. Les coordonnées ne sont jamais partagées.',
   },
-  bestFish: 'Plus belle prise\u00A0: {{species}}, {{weight}}',
+  bestFish: 'Top\u00A0: {{species}}, {{weight}}',
   totalWeight: 'poids total',
   session: {
     blank: 'Capot',

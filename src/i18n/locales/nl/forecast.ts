@@ -37,7 +37,7 @@ export const forecast = {
     noReadings: 'De weerdienst heeft nog geen gegevens voor deze dag.',
   },
   hourly: 'Per uur',
-  updated: '{{age}} bijgewerkt',
+  updated: 'Van {{age}}',
   scoring: {
     open: 'Uitleg score',
     title: 'Zo werkt de score',

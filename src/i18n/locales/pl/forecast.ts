@@ -5,7 +5,7 @@ export const forecast = {
   dayDescription: '{{day}}, aktywność ryb do {{score}}',
   activityAt: 'Aktywność · {{time}}',
   activityNow: 'Aktywność · teraz',
-  label: { Low: 'Słaba', Fair: 'Średnia', Good: 'Dobra' },
+  label: { Low: 'Mała', Fair: 'Niezła', Good: 'Duża' },
   labelledScore: '{{label}} {{score}}',
   chartSummary: 'Aktywność ryb według godzin. Najwyższa o {{time}}, z wynikiem {{score}}.',
   factorPoints: '{{factor}} {{points}}',
@@ -42,7 +42,7 @@ export const forecast = {
     open: 'Jak to liczymy',
     title: 'Jak liczymy aktywność',
     introduction:
-      'Każda godzina zaczyna od 50 na 100. Od 70 aktywność jest dobra, a poniżej 40 słaba. To tylko wskazówka: ryby jej nie czytały.',
+      'Każda godzina zaczyna od 50 na 100. Od 70 aktywność jest duża, a poniżej 40 mała. To tylko wskazówka: ryby jej nie czytały.',
     condition: {
       breeze: 'Od 8 do 25 km/h',
       strongWind: 'Powyżej 40 km/h',

@@ -5,6 +5,6 @@ export const home = {
   fishingNow: 'La pescuit',
   openSession: 'Deschide partida',
   lastSession: 'Ultima partidă',
-  blank: 'Blank',
+  blank: 'Fără pește',
   bestWeight: 'max. {{weight}}',
 } as const;

@@ -27,7 +27,7 @@ export const live = {
     stop: '{{rodName}}: ai oprit',
     reelIn: '{{rodName}}: ai recuperat',
   },
-  biteSaved: '{{rodName}}: trăsătură notată',
+  biteSaved: '{{rodName}}: trăsătură',
   missed: 'Ratat',
   lost: 'Scăpat',
   reelIn: 'Recuperează',
