@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
+import { formatCatchTitle } from '../../i18n/formats/catchFormats';
 import { joinParts } from '../../i18n/formats/joinParts';
 import type { LiveSession } from '../../lib/session/liveSessions';
-import { formatCatchTitle } from '../catch/formatCatchTitle';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 
