@@ -4,8 +4,8 @@ import { Button } from '../../src/components/common/Button';
 import { QueryView } from '../../src/components/common/QueryView';
 import { ScreenContainer } from '../../src/components/common/ScreenContainer';
 import { ScreenHeader } from '../../src/components/common/ScreenHeader';
+import { NewSessionFields } from '../../src/components/setup/NewSessionFields';
 import { SectorSelector } from '../../src/components/setup/SectorSelector';
-import { SessionDetailFields } from '../../src/components/setup/SessionDetailFields';
 import { openNewSpot, SpotSelector } from '../../src/components/setup/SpotSelector';
 import { SuggestionBanner } from '../../src/components/setup/SuggestionBanner';
 import { useNewSessionForm } from '../../src/hooks/useNewSessionForm';
@@ -50,7 +50,7 @@ export default function NewSessionScreen(): ReactElement {
               />
             )}
             {spot && <SuggestionBanner spotId={spot.id} onApply={submitForm} />}
-            <SessionDetailFields fields={fields} titleError={titleError} onChange={changeFields} />
+            <NewSessionFields fields={fields} titleError={titleError} onChange={changeFields} />
           </>
         )}
       </QueryView>

@@ -25,7 +25,7 @@ function BrowserTileMap({ ref, viewport, archive, onCameraChange }: TileMapProps
   useImperativeHandle(ref, () => ({ moveCamera: onCameraChange }));
 
   const { lat, lon, zoom, width, height } = viewport;
-  const centre = projectCoordinates(viewport, zoom);
+  const center = projectCoordinates(viewport, zoom);
   const tileZoom = Math.min(Math.floor(zoom), getMaxTileZoom(viewport));
   const tileLength = TILE_SIZE * 2 ** (zoom - tileZoom);
 
@@ -60,8 +60,8 @@ function BrowserTileMap({ ref, viewport, archive, onCameraChange }: TileMapProps
             draggable={false}
             style={{
               position: 'absolute',
-              left: Math.floor(tile.x * tileLength - centre.x + width / 2),
-              top: Math.floor(tile.y * tileLength - centre.y + height / 2),
+              left: Math.floor(tile.x * tileLength - center.x + width / 2),
+              top: Math.floor(tile.y * tileLength - center.y + height / 2),
               width: Math.ceil(tileLength),
             }}
           />

@@ -7,7 +7,7 @@ export const EUROPE_MAX_ZOOM = 8;
 /** The tiles at `WORLD_MAX_ZOOM` that are subdivided to `EUROPE_MAX_ZOOM`. Ends are inclusive. */
 export const EUROPE_TILE_RANGE = { x: { min: 27, max: 39 }, y: { min: 13, max: 25 } };
 
-export const TILE_COLOURS = {
+export const TILE_COLORS = {
   land: '#16211F',
   water: '#12343F',
   river: '#245563',

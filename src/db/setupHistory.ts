@@ -8,7 +8,7 @@ import type { SqlExecutor } from './database';
 const RECENT_SESSION_COUNT = 30;
 
 /** Includes soft-deleted spots, whose sessions remain in the log. */
-export function listSpotLocations(
+export function listSpotPositions(
   executor: SqlExecutor,
 ): Promise<Pick<Spot, 'id' | 'lat' | 'lon'>[]> {
   return executor.getAll('SELECT id, lat, lon FROM spots');

@@ -15,7 +15,7 @@ interface AccountProviderProps {
   children: ReactNode;
 }
 
-/** Opens the stored account. It is outside the error boundary, so a crash stops no background task. */
+/** Opens the stored account outside the error boundary, so a crash stops no background task. */
 export function AccountProvider({ i18n, children }: AccountProviderProps): ReactElement | null {
   const services = useServices();
   const [accountStore] = useState(() => createAccountStore(services, i18n));

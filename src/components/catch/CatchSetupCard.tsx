@@ -8,7 +8,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { RodDot } from '../common/RodDot';
 import { SectionHeader } from '../common/SectionHeader';
-import { SetupFacts } from './SetupFacts';
+import { SetupGrid } from '../rod/SetupGrid';
 
 /** The rod and its setup as they were cast, whatever was changed later. */
 export function CatchSetupCard({ detail }: { detail: CatchDetail }): ReactElement {
@@ -32,7 +32,7 @@ export function CatchSetupCard({ detail }: { detail: CatchDetail }): ReactElemen
         </View>
       )}
       {cast ? (
-        <SetupFacts setup={cast} />
+        <SetupGrid setup={cast} />
       ) : (
         <AppText variant="caption">{t('catches.setup.noCast')}</AppText>
       )}

@@ -40,7 +40,7 @@ interface DepthContoursProps {
   opacity?: number;
 }
 
-/** The app's ornament. It fills its parent, behind the siblings that follow it. */
+/** A decorative background. It fills its parent, behind the siblings that follow it. */
 export function DepthContours({
   centerX = 0.85,
   centerY = 0.2,
@@ -54,7 +54,7 @@ export function DepthContours({
     <View
       aria-hidden
       onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
-      style={[StyleSheet.absoluteFill, styles.ornament]}
+      style={[StyleSheet.absoluteFill, styles.container]}
     >
       {frame && (
         <Svg width={frame.width} height={frame.height}>
@@ -79,5 +79,5 @@ export function DepthContours({
 }
 
 const styles = StyleSheet.create({
-  ornament: { overflow: 'hidden', pointerEvents: 'none' },
+  container: { overflow: 'hidden', pointerEvents: 'none' },
 });

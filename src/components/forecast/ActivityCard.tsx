@@ -13,7 +13,7 @@ import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { HourBarChart } from '../common/HourBarChart';
 import { createActivityBars, getActivityTextColor } from './activityColors';
-import { DayFacts } from './DayFacts';
+import { DayWeatherRow } from './DayWeatherRow';
 import { SunTimes } from './SunTimes';
 
 const CHART_HEIGHT = 104;
@@ -61,7 +61,7 @@ export function ActivityCard({
         {factorsText}
       </AppText>
       <Divider />
-      <DayFacts day={day} lat={lat} />
+      <DayWeatherRow day={day} lat={lat} />
     </Card>
   );
 }

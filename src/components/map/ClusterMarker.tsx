@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TILE_COLOURS } from '../../constants/mapTiles';
+import { TILE_COLORS } from '../../constants/mapTiles';
 import { colors, fontFamilies, radii, spacing, typography } from '../../constants/theme';
 import { type Cluster, PIN_SIZE } from '../../domain/map/clusters';
 import type { SpotSummary } from '../../domain/spotSummary';
@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     right: -spacing.sm,
     backgroundColor: colors.accent,
   },
-  name: { maxWidth: PIN_SIZE.width, backgroundColor: TILE_COLOURS.land },
+  name: { maxWidth: PIN_SIZE.width, backgroundColor: TILE_COLORS.land },
 });

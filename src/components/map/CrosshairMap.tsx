@@ -30,8 +30,8 @@ export function CrosshairMap({
   onConfirm,
   children,
 }: CrosshairMapProps): ReactElement {
-  const [centre, setCentre] = useState<Coordinates | null>(null);
-  const coordinatesText = centre ? formatCoordinates(centre) : '';
+  const [center, setCenter] = useState<Coordinates | null>(null);
+  const coordinatesText = center ? formatCoordinates(center) : '';
 
   const footer = (
     <>
@@ -47,7 +47,7 @@ export function CrosshairMap({
 
   return (
     <ScreenContainer header={header} footer={footer} isScrollable={false} isPadded={false}>
-      <OfflineMap focusPositions={focusPositions} onCameraChange={setCentre} style={styles.map}>
+      <OfflineMap focusPositions={focusPositions} onCameraChange={setCenter} style={styles.map}>
         <PositionMarker />
         <Crosshair />
         {children}

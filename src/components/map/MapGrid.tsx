@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TILE_COLOURS } from '../../constants/mapTiles';
+import { TILE_COLORS } from '../../constants/mapTiles';
 import { getGridOrigin, getMapScale } from '../../domain/map/grid';
 import { useMap } from '../../hooks/useMap';
 
@@ -27,8 +27,8 @@ export function MapGrid({ opacity }: { opacity: number }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  grid: { backgroundColor: TILE_COLOURS.land, pointerEvents: 'none' },
-  line: { position: 'absolute', backgroundColor: TILE_COLOURS.road },
+  grid: { backgroundColor: TILE_COLORS.land, pointerEvents: 'none' },
+  line: { position: 'absolute', backgroundColor: TILE_COLORS.road },
   verticalLine: { width: 1, height: '100%' },
   horizontalLine: { width: '100%', height: 1 },
 });

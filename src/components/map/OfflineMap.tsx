@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { TILE_COLOURS } from '../../constants/mapTiles';
+import { TILE_COLORS } from '../../constants/mapTiles';
 import { getGridOpacity } from '../../domain/map/grid';
 import { getOverviewCamera } from '../../domain/map/overviewCamera';
 import type { Camera, Size } from '../../domain/map/viewport';
@@ -91,5 +91,5 @@ function SizedMap({
 }
 
 const styles = StyleSheet.create({
-  map: { overflow: 'hidden', backgroundColor: TILE_COLOURS.land },
+  map: { overflow: 'hidden', backgroundColor: TILE_COLORS.land },
 });

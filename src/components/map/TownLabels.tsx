@@ -34,7 +34,7 @@ export function TownLabels({ archive, pinPositions }: TownLabelsProps): ReactEle
   });
 
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.passive]}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.nonInteractive]}>
       {towns.map((town) => (
         <TownLabel key={`${town.lat},${town.lon}`} town={town} />
       ))}
@@ -45,7 +45,7 @@ export function TownLabels({ archive, pinPositions }: TownLabelsProps): ReactEle
 const TownLabel = memo(function TownLabel({ town }: { town: Town }) {
   return (
     <MapMarker coordinates={town}>
-      <MapText color={colors.textMuted} style={styles.passive}>
+      <MapText color={colors.textMuted} style={styles.nonInteractive}>
         {town.name}
       </MapText>
     </MapMarker>
@@ -53,5 +53,5 @@ const TownLabel = memo(function TownLabel({ town }: { town: Town }) {
 });
 
 const styles = StyleSheet.create({
-  passive: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
 });

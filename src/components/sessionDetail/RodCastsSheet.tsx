@@ -6,12 +6,12 @@ import { groupCastsBySetup, sumCastDurations, type RodActivity } from '../../dom
 import type { CountedCast } from '../../domain/sessionDetail';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinParts } from '../../i18n/formats/joinParts';
-import { SetupFacts } from '../catch/SetupFacts';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { RodDot } from '../common/RodDot';
+import { SetupGrid } from '../rod/SetupGrid';
 
 interface RodCastsSheetProps {
   activity: RodActivity;
@@ -40,7 +40,7 @@ export function RodCastsSheet({ activity, onClose }: RodCastsSheetProps): ReactE
       </View>
       {groupCastsBySetup(casts).map((group, groupIndex) => (
         <Card key={groupIndex} style={styles.group}>
-          <SetupFacts setup={group.setup} />
+          <SetupGrid setup={group.setup} />
           <Divider />
           {group.casts.map((cast) => (
             <CastRow key={cast.id} cast={cast} activity={activity} />

@@ -25,7 +25,7 @@ export function PositionPicker({
   const { data: spots = [] } = useSpotSummaries();
   const position = usePosition();
   // A position fix that arrives later must not move the map under the angler's finger.
-  const [centre] = useState(initialCoordinates ?? position);
+  const [center] = useState(initialCoordinates ?? position);
 
   return (
     <Modal
@@ -38,7 +38,7 @@ export function PositionPicker({
         header={
           <ScreenHeader title={t('map.placeTitle')} navigation="close" onNavigate={onClose} />
         }
-        focusPositions={centre ? [centre] : spots}
+        focusPositions={center ? [center] : spots}
         hint={t('map.placeHint')}
         confirmLabel={t('map.usePosition')}
         onConfirm={onConfirm}

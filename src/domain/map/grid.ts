@@ -39,9 +39,9 @@ export function getMapScale({ lat, zoom }: Camera): MapScale {
 /** Returns the screen position of the grid intersection at or before the viewport's top left. */
 export function getGridOrigin(viewport: Viewport): Point {
   const cellLength = getMapScale(viewport).length;
-  const centre = projectCoordinates(viewport, viewport.zoom);
+  const center = projectCoordinates(viewport, viewport.zoom);
   return {
-    x: -((centre.x - viewport.width / 2) % cellLength),
-    y: -((centre.y - viewport.height / 2) % cellLength),
+    x: -((center.x - viewport.width / 2) % cellLength),
+    y: -((center.y - viewport.height / 2) % cellLength),
   };
 }

@@ -34,7 +34,7 @@ export function getMaxTileZoom(position: Coordinates): number {
 
 /** Returns the tiles of level `z` that `viewport` shows. */
 export function listVisibleTiles(viewport: Viewport, z: number): Tile[] {
-  const centre = projectCoordinates(viewport, viewport.zoom);
+  const center = projectCoordinates(viewport, viewport.zoom);
   const tileLength = TILE_SIZE * 2 ** (viewport.zoom - z);
 
   function listIndexes(position: number, length: number): number[] {
@@ -43,8 +43,8 @@ export function listVisibleTiles(viewport: Viewport, z: number): Tile[] {
     return range(firstIndex, lastIndex + 1);
   }
 
-  return listIndexes(centre.x, viewport.width).flatMap((x) =>
-    listIndexes(centre.y, viewport.height).map((y) => ({ z, x, y })),
+  return listIndexes(center.x, viewport.width).flatMap((x) =>
+    listIndexes(center.y, viewport.height).map((y) => ({ z, x, y })),
   );
 }
 

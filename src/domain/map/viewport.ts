@@ -21,19 +21,19 @@ export type Viewport = Camera & Size;
 /** Returns the position from the viewport's top left, on the nearest copy of the world. */
 export function getScreenPoint(viewport: Viewport, coordinates: Coordinates): Point {
   const worldSize = getWorldSize(viewport.zoom);
-  const centre = projectCoordinates(viewport, viewport.zoom);
+  const center = projectCoordinates(viewport, viewport.zoom);
   const point = projectCoordinates(coordinates, viewport.zoom);
-  const offsetX = point.x - centre.x;
+  const offsetX = point.x - center.x;
   return {
     x: viewport.width / 2 + offsetX - worldSize * Math.round(offsetX / worldSize),
-    y: viewport.height / 2 + point.y - centre.y,
+    y: viewport.height / 2 + point.y - center.y,
   };
 }
 
 /** Returns the coordinates that are `offset` points from the camera's centre. */
 export function getCoordinatesAtOffset(camera: Camera, offset: Point): Coordinates {
-  const centre = projectCoordinates(camera, camera.zoom);
-  return unprojectPoint({ x: centre.x + offset.x, y: centre.y + offset.y }, camera.zoom);
+  const center = projectCoordinates(camera, camera.zoom);
+  return unprojectPoint({ x: center.x + offset.x, y: center.y + offset.y }, camera.zoom);
 }
 
 /** `margin` extends the viewport on every side, in points. */
@@ -57,14 +57,14 @@ export function fitCamera(positions: Coordinates[], size: Size, maxZoom: number)
     size.height,
   );
   return {
-    ...unprojectPoint({ x: horizontal.centre, y: vertical.centre }, 0),
+    ...unprojectPoint({ x: horizontal.center, y: vertical.center }, 0),
     zoom: clamp(Math.min(horizontal.zoom, vertical.zoom), MIN_ZOOM, maxZoom),
   };
 }
 
-function fitAxis(values: number[], viewportLength: number): { centre: number; zoom: number } {
+function fitAxis(values: number[], viewportLength: number): { center: number; zoom: number } {
   const min = Math.min(...values);
   const max = Math.max(...values);
   const availableLength = Math.max(1, viewportLength - 2 * FIT_PADDING);
-  return { centre: (min + max) / 2, zoom: Math.log2(availableLength / (max - min)) };
+  return { center: (min + max) / 2, zoom: Math.log2(availableLength / (max - min)) };
 }

@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
-import { TILE_COLOURS } from '../../constants/mapTiles';
+import { TILE_COLORS } from '../../constants/mapTiles';
 import { projectCoordinates, TILE_SIZE } from '../../domain/map/projection';
 import { getImagePath, getMaxTileZoom, getTileAt } from '../../domain/map/tiles';
 import type { Camera } from '../../domain/map/viewport';
@@ -42,11 +42,11 @@ it('is at most 12 MB', () => {
 });
 
 it('has water in Lake Balaton', async () => {
-  expect(await readColourAt({ lat: 46.83, lon: 17.7 })).toBe(TILE_COLOURS.water);
+  expect(await readColourAt({ lat: 46.83, lon: 17.7 })).toBe(TILE_COLORS.water);
 });
 
 it('has land beside Lake Balaton', async () => {
-  expect(await readColourAt({ lat: 46.68, lon: 17.85 })).toBe(TILE_COLOURS.land);
+  expect(await readColourAt({ lat: 46.68, lon: 17.85 })).toBe(TILE_COLORS.land);
 });
 
 it('has every tile of the world at zoom 6', () => {

@@ -1,5 +1,5 @@
 import { getRecord } from '../../db/records';
-import { findLastMarkedSessionId, listSetupUsages, listSpotLocations } from '../../db/setupHistory';
+import { findLastMarkedSessionId, listSetupUsages, listSpotPositions } from '../../db/setupHistory';
 import { listSessionMarkers } from '../../db/tables/markers';
 import { getMetresBetween } from '../../domain/coordinates';
 import type { MarkerPlan, Session } from '../../domain/records';
@@ -16,9 +16,9 @@ export async function loadSetupSuggestion(
   spotId: string,
 ): Promise<SetupSuggestion | null> {
   const spot = await getRecord(database, 'spot', spotId);
-  const nearbySpotIds = (await listSpotLocations(database))
-    .filter((location) => getMetresBetween(spot, location) <= SUGGESTION_RADIUS_METRES)
-    .map((location) => location.id);
+  const nearbySpotIds = (await listSpotPositions(database))
+    .filter((position) => getMetresBetween(spot, position) <= SUGGESTION_RADIUS_METRES)
+    .map(({ id }) => id);
   return suggestSetup(await listSetupUsages(database, nearbySpotIds, services.getCurrentTime()));
 }
 

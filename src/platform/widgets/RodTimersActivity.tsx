@@ -32,7 +32,7 @@ export function RodTimersActivity(
   const { palette } = props;
   const content = environment.isStale ? props.staleContent : props.content;
   const soonestRow = content.rows[content.soonestRowIndex];
-  const primaryColour = foregroundStyle(palette.textPrimary);
+  const primaryColor = foregroundStyle(palette.textPrimary);
   const secondaryText = [font({ size: 13 }), foregroundStyle(palette.textSecondary)];
 
   const getInterval = (clock: {
@@ -69,7 +69,7 @@ export function RodTimersActivity(
   const renderName = ({ name, colour }: WidgetRow, size: number): ReactElement => (
     <HStack spacing={6} modifiers={[frame({ maxWidth: size * 6, alignment: 'leading' })]}>
       <Circle modifiers={[foregroundStyle(colour), frame({ width: 9, height: 9 })]} />
-      <Text modifiers={[font({ size, weight: 'bold' }), primaryColour, lineLimit(1)]}>{name}</Text>
+      <Text modifiers={[font({ size, weight: 'bold' }), primaryColor, lineLimit(1)]}>{name}</Text>
     </HStack>
   );
 
@@ -108,7 +108,7 @@ export function RodTimersActivity(
       {renderClock(row, 18)}
     </HStack>
   ));
-  const headerText = [font({ size: 13, weight: 'bold' }), primaryColour, lineLimit(1)];
+  const headerText = [font({ size: 13, weight: 'bold' }), primaryColor, lineLimit(1)];
   const title = <Text modifiers={headerText}>{content.title}</Text>;
   const totals = (
     <HStack spacing={content.overflowLabel ? 8 : 0}>

@@ -1,7 +1,7 @@
 import type { ImageData } from '@napi-rs/canvas';
 import { encode } from 'fast-png';
 
-import { TILE_COLOURS } from '../../../src/constants/mapTiles';
+import { TILE_COLORS } from '../../../src/constants/mapTiles';
 
 type Rgb = number[];
 
@@ -13,7 +13,7 @@ function parseColour(hexColour: string): Rgb {
 }
 
 function blendWithLand(hexColour: string, opacity: number): Rgb {
-  const land = parseColour(TILE_COLOURS.land);
+  const land = parseColour(TILE_COLORS.land);
   return parseColour(hexColour).map((value, channel) =>
     Math.round(value * opacity + land[channel] * (1 - opacity)),
   );
@@ -21,8 +21,8 @@ function blendWithLand(hexColour: string, opacity: number): Rgb {
 
 /** At most 16 colours. Every tile has the same ones, so neighbouring tiles match at their edges. */
 const PALETTE: Rgb[] = [
-  ...Object.values(TILE_COLOURS).map(parseColour),
-  ...[TILE_COLOURS.water, TILE_COLOURS.river, TILE_COLOURS.road].flatMap((colour) =>
+  ...Object.values(TILE_COLORS).map(parseColour),
+  ...[TILE_COLORS.water, TILE_COLORS.river, TILE_COLORS.road].flatMap((colour) =>
     EDGE_OPACITIES.map((opacity) => blendWithLand(colour, opacity)),
   ),
 ];

@@ -3,7 +3,7 @@ import path from 'node:path';
 import GeoJSONVT from 'geojson-vt';
 import { read as readShapefile } from 'shapefile';
 
-import { EUROPE_MAX_ZOOM, TILE_COLOURS } from '../../../src/constants/mapTiles';
+import { EUROPE_MAX_ZOOM, TILE_COLORS } from '../../../src/constants/mapTiles';
 
 /** The side of a tile in the units of its feature geometry. */
 export const TILE_EXTENT = 4096;
@@ -30,31 +30,31 @@ const ROAD_DETAIL_BY_ZOOM: Partial<Record<number, number>> = { 6: 5, 7: 6, 8: 8 
 const LAYER_STYLES: LayerStyle[] = [
   {
     shapefilePath: 'physical/ne_10m_land.shp',
-    colour: TILE_COLOURS.land,
+    colour: TILE_COLORS.land,
     isVisible: ({ featurecla }) => featurecla !== 'Null island',
   },
   {
     shapefilePath: 'cultural/ne_10m_roads.shp',
-    colour: TILE_COLOURS.road,
+    colour: TILE_COLORS.road,
     getLineWidth: (zoom) => (zoom === EUROPE_MAX_ZOOM ? 1.3 : 1),
     isVisible: ({ type, min_zoom }, zoom) =>
       Number(min_zoom) <= (ROAD_DETAIL_BY_ZOOM[zoom] ?? 0) && !String(type).startsWith('Ferry'),
   },
   {
     shapefilePath: 'cultural/ne_10m_admin_0_boundary_lines_land.shp',
-    colour: TILE_COLOURS.border,
+    colour: TILE_COLORS.border,
     getLineWidth: () => 0.6,
     isVisible: (_attributes, zoom) => zoom >= 2,
   },
   {
     shapefilePath: 'physical/ne_10m_rivers_lake_centerlines.shp',
-    colour: TILE_COLOURS.river,
+    colour: TILE_COLORS.river,
     getLineWidth: (zoom) => (zoom >= 6 ? 1.3 : 0.7),
     isVisible: ({ min_zoom }, zoom) => Number(min_zoom) <= zoom + 1.5,
   },
   {
     shapefilePath: 'physical/ne_10m_lakes.shp',
-    colour: TILE_COLOURS.water,
+    colour: TILE_COLORS.water,
     isVisible: () => true,
   },
 ];

@@ -1,6 +1,6 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 
-import { TILE_COLOURS, TILE_IMAGE_SIZE } from '../../../src/constants/mapTiles';
+import { TILE_COLORS, TILE_IMAGE_SIZE } from '../../../src/constants/mapTiles';
 import { TILE_SIZE } from '../../../src/domain/map/projection';
 import type { Tile } from '../../../src/domain/map/tiles';
 import { encodePng } from './encodePng';
@@ -39,7 +39,7 @@ function createTileContext(): SKRSContext2D {
 /** Returns the tile as a PNG. */
 export function renderTile(layers: Layer[], tile: Tile): Uint8Array {
   const context = createTileContext();
-  context.fillStyle = TILE_COLOURS.water;
+  context.fillStyle = TILE_COLORS.water;
   context.fillRect(0, 0, TILE_EXTENT, TILE_EXTENT);
   layers.forEach((layer) => drawLayer(context, layer, tile));
   return encodePng(context.getImageData(0, 0, TILE_IMAGE_SIZE, TILE_IMAGE_SIZE));

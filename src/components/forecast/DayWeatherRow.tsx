@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 import { MoonPhase } from '../weather/MoonPhase';
 
 /** The day's temperature range, total rain and moon phase. */
-export function DayFacts({ day, lat }: { day: DaySummary; lat: number }): ReactElement {
+export function DayWeatherRow({ day, lat }: { day: DaySummary; lat: number }): ReactElement {
   const { t } = useTranslation();
   const { formatRain, formatTemperature } = useWeatherFormats();
   const min = formatTemperature(day.minTempC);

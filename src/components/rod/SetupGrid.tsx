@@ -7,11 +7,11 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { AppText } from '../common/AppText';
 
 /** Lists the fields of `setup` that are filled in, in two columns. */
-export function SetupFacts({ setup }: { setup: RodSetup }): ReactElement {
+export function SetupGrid({ setup }: { setup: RodSetup }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const minutes = setup.timerMinutes;
-  const facts = [
+  const cells = [
     { label: t('setup.rodEditor.rig'), value: setup.rig },
     { label: t('setup.rodEditor.hookBait'), value: setup.hookBait },
     { label: t('setup.rodEditor.stickMix'), value: setup.stickMix },
@@ -22,8 +22,8 @@ export function SetupFacts({ setup }: { setup: RodSetup }): ReactElement {
 
   return (
     <View style={styles.grid}>
-      {facts.map(({ label, value }) => (
-        <View key={label} accessible style={styles.fact}>
+      {cells.map(({ label, value }) => (
+        <View key={label} accessible style={styles.cell}>
           <AppText variant="caption">{label}</AppText>
           <AppText variant="bodyStrong">{value}</AppText>
         </View>
@@ -34,5 +34,5 @@ export function SetupFacts({ setup }: { setup: RodSetup }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  fact: { width: '50%', paddingRight: spacing.sm },
+  cell: { width: '50%', paddingRight: spacing.sm },
 });

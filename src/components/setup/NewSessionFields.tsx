@@ -9,17 +9,17 @@ import { ChipGroup } from '../common/ChipGroup';
 import { SectionHeader } from '../common/SectionHeader';
 import { TextField } from '../common/TextField';
 
-interface SessionDetailFieldsProps {
+interface NewSessionFieldsProps {
   fields: SessionFields;
   titleError: string | undefined;
   onChange: (changes: Partial<SessionFields>) => void;
 }
 
-export function SessionDetailFields({
+export function NewSessionFields({
   fields,
   titleError,
   onChange,
-}: SessionDetailFieldsProps): ReactElement {
+}: NewSessionFieldsProps): ReactElement {
   const { t } = useTranslation();
 
   return (
