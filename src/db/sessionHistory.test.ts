@@ -126,7 +126,7 @@ describe('with more than a page of sessions that have the same start', () => {
 
   async function getBothPages() {
     const firstPage = await getPage();
-    return [firstPage, await getPage({}, getNextCursor(firstPage))] as const;
+    return [firstPage, await getPage({}, getNextCursor(firstPage.sessions))] as const;
   }
 
   it('returns each session exactly once', async () => {
@@ -139,7 +139,7 @@ describe('with more than a page of sessions that have the same start', () => {
   it('has no cursor after the last page', async () => {
     const [, lastPage] = await getBothPages();
 
-    expect(getNextCursor(lastPage)).toBeNull();
+    expect(getNextCursor(lastPage.sessions)).toBeNull();
   });
 
   it('totals the whole month on the first page', async () => {

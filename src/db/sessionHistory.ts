@@ -3,6 +3,7 @@ import { getLocalBounds, type LocalBounds } from '../domain/dateRange';
 import type { HistoryFilter } from '../domain/historyFilter';
 import { getSessionMonth, type HistoryPage, type MonthTotals } from '../domain/historyRows';
 import type { Session } from '../domain/records';
+import type { SessionSummary } from '../domain/sessionSummary';
 import type { SqlExecutor } from './database';
 import { listSessionSummaries } from './sessionSummaries';
 import {
@@ -22,15 +23,24 @@ const UNBOUNDED: LocalBounds = {
   localEnd: Number.MAX_SAFE_INTEGER,
 };
 
-/** Returns the matching sessions after `cursor`, newest first, and the totals of their months. */
+/** Returns the matching sessions after `cursor`, newest first. */
+export async function listSessionPage(
+  executor: SqlExecutor,
+  filter: HistoryFilter,
+  cursor: HistoryCursor | null,
+  now: number,
+): Promise<SessionSummary[]> {
+  return listSessionSummaries(executor, await listPageSessionIds(executor, filter, cursor, now));
+}
+
+/** Returns `listSessionPage` with the totals of its months. */
 export async function getHistoryPage(
   executor: SqlExecutor,
   filter: HistoryFilter,
   cursor: HistoryCursor | null,
   now: number,
 ): Promise<HistoryPage> {
-  const sessionIds = await listPageSessionIds(executor, filter, cursor, now);
-  const sessions = await listSessionSummaries(executor, sessionIds);
+  const sessions = await listSessionPage(executor, filter, cursor, now);
   const months = [...new Set(sessions.map(getSessionMonth))];
   const monthTotals = await Promise.all(
     months.map((month) => getMonthTotals(executor, filter, month, now)),
@@ -38,8 +48,8 @@ export async function getHistoryPage(
   return { sessions, monthTotals };
 }
 
-/** Returns null if `page` is the last one. */
-export function getNextCursor({ sessions }: HistoryPage): HistoryCursor | null {
+/** Returns null if `sessions` is the last page. */
+export function getNextCursor(sessions: readonly SessionSummary[]): HistoryCursor | null {
   const lastSession = sessions.at(HISTORY_PAGE_SIZE - 1);
   return lastSession ? { startedAt: lastSession.startedAt, id: lastSession.id } : null;
 }

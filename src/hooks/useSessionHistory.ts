@@ -24,7 +24,7 @@ export function useSessionHistory(
     queryFn: ({ pageParam }: { pageParam: HistoryCursor | null }) =>
       getHistoryPage(database, filter, pageParam, services.getCurrentTime()),
     initialPageParam: null,
-    getNextPageParam: getNextCursor,
+    getNextPageParam: ({ sessions }) => getNextCursor(sessions),
     select: selectRows,
     enabled: useIsFocused(),
     gcTime: 0,

@@ -54,6 +54,19 @@ export async function findLastEndedSession(executor: SqlExecutor): Promise<Sessi
   return row && parseSessionRow(row);
 }
 
+export async function listSessionsInSectors(
+  executor: SqlExecutor,
+  spotId: string,
+  sectors: readonly string[],
+): Promise<Session[]> {
+  const rows = await executor.getAll<SessionRow>(
+    `${SELECT_SESSIONS}
+     WHERE spot_id = :spotId AND sector_key IN (SELECT value FROM json_each(:sectorKeys))`,
+    { spotId, sectorKeys: JSON.stringify(sectors.map(createGroupingKey)) },
+  );
+  return rows.map(parseSessionRow);
+}
+
 function parseSessionRow(row: SessionRow): Session {
   return { ...row, overnight: row.overnight === 1 };
 }

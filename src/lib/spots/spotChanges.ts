@@ -1,6 +1,6 @@
 import { getRecord } from '../../db/records';
 import { readSessionDraft, writeSessionDraft } from '../../db/sessionDraft';
-import { listSessionsInSectors } from '../../db/spotSessions';
+import { listSessionsInSectors } from '../../db/tables/sessions';
 import { assertInRange, MAX_SECTOR_COUNT } from '../../domain/limits';
 import type { Spot } from '../../domain/records';
 import { applySectorEdits, isSameSector, type SectorEdit } from '../../domain/sectors';
