@@ -31,7 +31,7 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void 
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint="send"
+        returnKeyType="send"
         onChangeText={setText}
         onSubmitEditing={submitEmail}
       />

@@ -5,6 +5,7 @@ import { shouldAskForEndTime } from '../../domain/sessionEnd';
 import { useLogMutation } from '../../hooks/useLogMutation';
 import { endSession } from '../../lib/session/endSession';
 import type { LiveSession } from '../../lib/session/liveSessions';
+import { useServices } from '../../services/ServicesContext';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
@@ -27,7 +28,8 @@ export function EndSessionSheet({
 }: EndSessionSheetProps): ReactElement {
   const { t } = useTranslation();
   const endMutation = useLogMutation(endSession);
-  const [openedAt] = useState(Date.now);
+  const { getCurrentTime } = useServices();
+  const [openedAt] = useState(getCurrentTime);
   const [rating, setRating] = useState(session.rating);
   const [endedAt, setEndedAt] = useState(
     shouldAskForEndTime(lastActionAt, openedAt) ? lastActionAt : undefined,

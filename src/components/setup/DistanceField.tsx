@@ -52,7 +52,7 @@ export function DistanceField(): ReactElement {
         formatter,
       )}
       error={fieldState.error?.message}
-      keyboardType="decimal-pad"
+      inputMode="decimal"
       selectTextOnFocus
       onChangeText={changeText}
       trailing={

@@ -69,7 +69,7 @@ export function MarkerEditorSheet({
           name="depthM"
           label={t('setup.markers.depth')}
           suffix={t('setup.distance.units.m')}
-          keyboardType="decimal-pad"
+          inputMode="decimal"
         />
         <FormTextField
           control={form.control}

@@ -1,10 +1,11 @@
 import type { LiveActivity } from 'expo-widgets';
 
+import { MINUTE_MS } from '../../domain/time';
 import type { WidgetTimeline } from '../../domain/widgetTimeline';
 import { type ActivityProps, buildActivityProps, LIVE_SESSION_URL } from './layoutProps';
 
 /** iOS ends an activity 8 hours after its start, so an older one is replaced when it can be. */
-export const RENEWAL_AGE_MS = 10 * 60_000;
+export const RENEWAL_AGE_MS = 10 * MINUTE_MS;
 
 export type Activity = Pick<LiveActivity<ActivityProps>, 'update' | 'end'>;
 
