@@ -4,7 +4,7 @@ import type { Bite } from '../../domain/records';
 import type { AccountContext } from '../account/accountContext';
 import { writeLog } from '../log/writeLog';
 import { getEditableSession } from '../session/editableSession';
-import { hasCatch, resolveEventPosition } from './rodEvents';
+import { hasCatch, resolveRodEventFields } from './rodEvents';
 
 export type BiteInput = Pick<Bite, 'rodId' | 'at' | 'outcome'>;
 
@@ -18,8 +18,8 @@ export function addBite(
 
     const rod = await getRecord(writer.transaction, 'rod', input.rodId);
     const session = await getEditableSession(writer, rod.sessionId);
-    const position = await resolveEventPosition(writer, session, input);
-    await writer.saveRecords('bite', [{ ...position, id: biteId, outcome: input.outcome }]);
+    const eventFields = await resolveRodEventFields(writer, session, input);
+    await writer.saveRecords('bite', [{ ...eventFields, id: biteId, outcome: input.outcome }]);
   });
 }
 
@@ -35,7 +35,7 @@ export function updateBite(
     if (!hasEditedFields(previous, next) || (await hasCatch(writer.transaction, previous))) return;
 
     if (next.at !== previous.at || next.rodId !== previous.rodId) {
-      next = { ...next, ...(await resolveEventPosition(writer, session, next)) };
+      next = { ...next, ...(await resolveRodEventFields(writer, session, next)) };
     }
     await writer.saveRecords('bite', [next]);
   });

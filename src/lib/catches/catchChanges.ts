@@ -9,7 +9,7 @@ import { writeLog, type LogWriter } from '../log/writeLog';
 import { getEditableSession } from '../session/editableSession';
 import { changeTimer } from '../session/timerChanges';
 import { saveCatchPhotos } from './catchPhotos';
-import { assertCatchDetails, hasCatch, landBite, resolveEventPosition } from './rodEvents';
+import { assertCatchDetails, hasCatch, landBite, resolveRodEventFields } from './rodEvents';
 
 interface CatchCreation {
   /** Chosen by the form, so that a repeated submit writes nothing. */
@@ -70,9 +70,9 @@ export function updateCatch(
 
     if (next.at !== previous.at) next = { ...next, weatherSnapshotId: writer.createId() };
     if (next.at !== previous.at || next.rodId !== previous.rodId) {
-      const position = await resolveEventPosition(writer, session, next);
-      next = { ...next, ...position };
-      await updateBiteOfCatch(writer, previous, position);
+      const eventFields = await resolveRodEventFields(writer, session, next);
+      next = { ...next, ...eventFields };
+      await updateBiteOfCatch(writer, previous, eventFields);
     }
     if (hasEditedFields(previous, next)) await writer.saveRecords('catch', [next]);
     await saveCatchPhotos(writer, next, { initialPhotoIds, photoIds });
@@ -99,8 +99,8 @@ async function resolveBite(writer: LogWriter, session: Session, input: CatchInpu
   const isAttachable = bite !== null && !(await hasCatch(writer.transaction, bite));
   if (isAttachable && bite.at === input.at) return bite;
 
-  const position = await resolveEventPosition(writer, session, input);
-  return { ...position, id: isAttachable ? bite.id : writer.createId(), outcome: null };
+  const eventFields = await resolveRodEventFields(writer, session, input);
+  return { ...eventFields, id: isAttachable ? bite.id : writer.createId(), outcome: null };
 }
 
 async function updateBiteOfCatch(

@@ -12,7 +12,7 @@ import { getUtcOffsetMinutes } from '../../domain/time';
 import type { LogWriter } from '../log/writeLog';
 
 /** The fields of a bite or a catch that follow from its rod and its time. */
-type EventPosition = Omit<RodEvent, 'id'>;
+type RodEventFields = Omit<RodEvent, 'id'>;
 
 /** Returns an unsaved bite in the rod's latest cast that started at or before `at`. */
 export async function createBite(writer: LogWriter, rod: Rod, at: number): Promise<Bite> {
@@ -29,11 +29,11 @@ export async function createBite(writer: LogWriter, rod: Rod, at: number): Promi
 }
 
 /** Throws if `at` is outside the session, and finds the rod's cast at that time. */
-export async function resolveEventPosition(
+export async function resolveRodEventFields(
   writer: LogWriter,
   session: Session,
   { rodId, at }: Pick<RodEvent, 'rodId' | 'at'>,
-): Promise<EventPosition> {
+): Promise<RodEventFields> {
   const range = getEventTimeRange(session, writer.now);
   if (!isInRange(at, range)) {
     throw new RuleError(
