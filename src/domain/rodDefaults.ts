@@ -21,7 +21,7 @@ const DEFAULT_TIMER_MINUTES: Record<FishingType, number> = {
 
 const DEFAULT_DISTANCE: Record<DistanceUnit, number> = { m: 40, wraps: 10 };
 
-/** Returns a rod that can be cast unedited. It copies the setup of the last rod. */
+/** Returns a valid plan for one more rod. It copies the setup of the last rod. */
 export function createRodPlan(otherRods: readonly RodPlan[], defaults: RodDefaults): RodPlan {
   const lastRod = otherRods.at(-1);
   return {

@@ -1,8 +1,6 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { deleteSessionDraft } from '../db/sessionDraft';
-import type { SetupPlan } from '../domain/records';
 import type { SessionDraft } from '../domain/sessionDraft';
-import { saveDefaultSetup } from '../lib/setup/defaultSetup';
 import { changeSessionDraft, getSessionDraft } from '../lib/setup/sessionDrafts';
 import { LOG_QUERY_KEY } from './queryClient';
 import { useAccountContext } from './useAccount';
@@ -38,8 +36,4 @@ export function useLatestDraft(): UseMutationResult<SessionDraft, Error, void> {
 
 export function useDiscardDraft(): UseMutationResult<void, Error, void> {
   return useLogMutation(({ database }) => deleteSessionDraft(database));
-}
-
-export function useSaveDefaultSetup(): UseMutationResult<void, Error, SetupPlan> {
-  return useLogMutation(saveDefaultSetup);
 }

@@ -26,7 +26,7 @@ interface RodControls {
   recentBite: RecentBite | null;
   /** The last timer change, for as long as it can be undone. */
   recentTimerChange: RecentTimerChange | null;
-  /** Keeps the bite of any other rod, whose fish may still be on the line. */
+  /** Keeps the bite of any other rod, whose outcome can still be unknown. */
   clearResults: (rod: Rod) => void;
 }
 
@@ -37,7 +37,7 @@ const BITE_OUTCOME_TIMEOUT_MS = 10 * MINUTE_MS;
 
 export function useRodControls(): RodControls {
   const { playHaptic } = useServices();
-  const rodCommand = useLogMutation(applyRodCommand);
+  const commandMutation = useLogMutation(applyRodCommand);
   const isDoubleTap = useDoubleTapFilter();
   const [recentBite, setRecentBite] = useExpiringState<RecentBite>(BITE_OUTCOME_TIMEOUT_MS);
   const [recentTimerChange, setRecentTimerChange] =
@@ -65,7 +65,7 @@ export function useRodControls(): RodControls {
     // Start and Pause are one button, so a double tap on it would send both.
     const controlName = type === 'pause' ? 'start' : type;
     if (isDoubleTap(`${rod.id}/${controlName}`)) return;
-    rodCommand.mutate(
+    commandMutation.mutate(
       { type, rodId: rod.id },
       { onSuccess: (result) => showResult(rod, type, result) },
     );

@@ -19,12 +19,12 @@ import { IconButton } from '../common/IconButton';
 export function InAppAlertBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { alert, dismissAlert } = useInAppAlert();
-  const rodCommand = useLogMutation(applyRodCommand);
+  const commandMutation = useLogMutation(applyRodCommand);
   const isDoubleTap = useDoubleTapFilter();
   useAnnouncement(alert?.title);
   function recastRod(rodId: string): void {
-    // The second tap would land on the banner of the next expired rod.
-    if (!isDoubleTap('recast')) rodCommand.mutate({ type: 'recast', rodId });
+    // The second tap would press the banner of the next expired rod.
+    if (!isDoubleTap('recast')) commandMutation.mutate({ type: 'recast', rodId });
   }
 
   if (alert === undefined) return null;
@@ -43,7 +43,7 @@ export function InAppAlertBanner(): ReactElement | null {
         <Button
           label={t('alerts.recast')}
           isCompact
-          isBusy={rodCommand.isPending}
+          isBusy={commandMutation.isPending}
           onPress={() => recastRod(alert.rodId)}
         />
         <IconButton icon="close" label={t('alerts.dismiss')} onPress={dismissAlert} />

@@ -8,7 +8,7 @@ import type { LiveSession } from '../../lib/session/liveSessions';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 
-/** Leads to the screens where a running session's bites and catches are corrected. */
+/** Links to the screens where a running session's bites and catches are corrected. */
 export function TimelineLinks({ liveSession }: { liveSession: LiveSession }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();

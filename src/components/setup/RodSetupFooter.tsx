@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import { useLatestDraft, useSaveDefaultSetup } from '../../hooks/useDraftMutations';
+import { useLatestDraft } from '../../hooks/useDraftMutations';
+import { useLogMutation } from '../../hooks/useLogMutation';
 import { useStartSession } from '../../hooks/useStartSession';
 import { useToast } from '../../hooks/useToast';
+import { saveDefaultSetup } from '../../lib/setup/defaultSetup';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 
@@ -17,7 +19,7 @@ export function RodSetupFooter({ hasDefaultSetup, canStart }: RodSetupFooterProp
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
   const draftMutation = useLatestDraft();
-  const saveDefaultMutation = useSaveDefaultSetup();
+  const saveDefaultMutation = useLogMutation(saveDefaultSetup);
   const startMutation = useStartSession();
 
   function startSession(): void {

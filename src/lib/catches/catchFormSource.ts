@@ -15,7 +15,7 @@ import type { Bite, Catch, Photo, Rod, Session } from '../../domain/records';
 import type { AccountContext } from '../account/accountContext';
 import { findAttachableBite } from './rodEvents';
 
-/** The log as Catch Entry needs it when it opens. */
+/** The records that Catch Entry reads when it opens. */
 export interface CatchFormSource {
   target: CatchFormTarget;
   /** The time of the target's bite or catch, or else the session's end, or else now. */

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import type { CatchFormValues, CatchInput } from '../../domain/catchForm';
-import { isInRange, LENGTH_CM_RANGE, MAX_NOTE_LENGTH } from '../../domain/limits';
+import { LENGTH_CM_RANGE, MAX_NOTE_LENGTH } from '../../domain/limits';
 import type { WeightUnit } from '../../domain/records';
 import { removeInvalidCharacters } from '../../domain/text';
-import { parseDecimal } from '../../domain/units';
 import { parseWeightInput, WEIGHT_INPUT_RANGES, type WeightInput } from '../../domain/weightInput';
 import { createFormatter, type Formatter } from '../../i18n/formatter';
+import { createOptionalNumberSchema } from '../fieldSchemas';
 
 /** The use cases check the time, because its limits depend on the stored session. */
 export function createCatchSchema(formatter: Formatter): z.ZodType<CatchInput, CatchFormValues> {
@@ -17,14 +17,10 @@ export function createCatchSchema(formatter: Formatter): z.ZodType<CatchInput, C
       species: z.string(),
       time: z.object({ at: z.number(), biteId: z.string().nullable() }),
       photoIds: z.array(z.string()),
-      lengthCm: z
-        .string()
-        .trim()
-        .transform((text) => (text === '' ? null : (parseDecimal(text) ?? NaN)))
-        .refine(
-          (lengthCm) => lengthCm === null || isInRange(lengthCm, LENGTH_CM_RANGE),
-          t('catches.lengthInvalid', { ...LENGTH_CM_RANGE }),
-        ),
+      lengthCm: createOptionalNumberSchema(
+        LENGTH_CM_RANGE,
+        t('catches.lengthInvalid', { ...LENGTH_CM_RANGE }),
+      ),
       note: z
         .string()
         .overwrite(removeInvalidCharacters)
