@@ -1,6 +1,8 @@
 import type { Session } from './records';
 
-export type PlanId = 'monthly' | 'quarterly' | 'yearly';
+export const PLAN_IDS = ['monthly', 'quarterly', 'yearly'] as const;
+
+export type PlanId = (typeof PLAN_IDS)[number];
 
 export interface Entitlement {
   status: 'trial' | 'active' | 'expired';

@@ -1,10 +1,9 @@
 import { Linking } from 'react-native';
 
-import type { Entitlement, PlanId } from '../domain/access';
+import { PLAN_IDS, type Entitlement, type PlanId } from '../domain/access';
 import { DAY_MS } from '../domain/time';
 import type { Billing, Plan, PurchaseResult } from '../services/billing';
 
-const PLAN_IDS: PlanId[] = ['monthly', 'quarterly', 'yearly'];
 const SUBSCRIPTION_MANAGEMENT_URL = 'https://apps.apple.com/account/subscriptions';
 
 /** Covers a long trip with no network. After it, a renewal that has not arrived counts as expiry. */
