@@ -1,12 +1,10 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
 import { listSessionBites } from '../src/db/tables/bites';
 import { listSessionCatches } from '../src/db/tables/catches';
 import type { Session } from '../src/domain/records';
 import { HOUR_MS } from '../src/domain/time';
 import { NOW } from './builders';
 import { insertEndedSession } from './catchFixtures';
-import { advanceTime, createTestApp } from './createTestApp';
-import type { TestServices } from './createTestServices';
+import { createTestApp } from './createTestApp';
 import { startTestSession } from './logFixtures';
 
 /** 07:00 UTC. */
@@ -38,15 +36,4 @@ export async function createEndedSessionApp(overrides: Partial<Session> = {}) {
     openSession: () => app.launchApp(`/session/${records.session.id}`),
     listCatches: () => listSessionCatches(app.context.database, records.session.id),
   };
-}
-
-export async function typeText(label: string | RegExp, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTime(0);
-}
-
-/** Confirms the open date picker with `isoTime`, in the device's time zone. */
-export async function confirmPicker({ DateTimePicker }: TestServices, isoTime: string) {
-  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'confirm', new Date(isoTime));
-  await advanceTime(0);
 }

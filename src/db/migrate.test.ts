@@ -25,10 +25,9 @@ it('runs only the scripts that the database has not run', async () => {
 it('keeps the data when a script fails part-way', async () => {
   const database = await openMigratedDatabase();
 
-  await Promise.allSettled([
-    migrateDatabase(database, [FIRST_SCRIPT, 'DELETE FROM items; INVALID']),
-  ]);
+  const migration = migrateDatabase(database, [FIRST_SCRIPT, 'DELETE FROM items; INVALID']);
 
+  await expect(migration).rejects.toMatchObject({ code: 'SQLITE_ERROR' });
   expect(await database.getAll('SELECT name FROM items')).toEqual([{ name: 'first' }]);
 });
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createTestContext } from '../../test/createTestContext';
-import { insertRecords } from '../../test/logFixtures';
-import { buildSnapshot, insertPendingCatch } from '../../test/weather/catchFixtures';
+import { insertCatchWithParents, insertRecords } from '../../test/logFixtures';
+import { buildWeatherSnapshot } from '../../test/weather/weatherBuilders';
 import { writeLog } from '../lib/log/writeLog';
 import type { SqlExecutor } from './database';
 import { listPendingCatches } from './pendingWeather';
@@ -10,9 +10,9 @@ const FILTER = { shouldIncludeSynced: true, limit: 10 };
 
 async function setUpPendingCatch() {
   const context = await createTestContext();
-  const catchRecord = await insertPendingCatch(context);
+  const { catchRecord } = await insertCatchWithParents(context);
   const listQueue = () => context.database.getAll('SELECT snapshot_id FROM pending_weather');
-  return { context, catchRecord, snapshot: buildSnapshot(catchRecord), listQueue };
+  return { context, catchRecord, snapshot: buildWeatherSnapshot(catchRecord), listQueue };
 }
 
 it('lists a catch with no snapshot, at the position of its spot', async () => {

@@ -6,7 +6,7 @@ describe('hasFullAccess', () => {
     ['trial', true],
     ['active', true],
     ['expired', false],
-  ] as const)('for the status %s is %s', (status, expected) => {
+  ] as const)('maps the status %s to %s', (status, expected) => {
     expect(hasFullAccess(buildEntitlement({ status }))).toBe(expected);
   });
 
@@ -16,13 +16,17 @@ describe('hasFullAccess', () => {
 });
 
 describe('canEditSession after expiry', () => {
-  it.each([
-    ['a running session', null, true],
-    ['an action from before the session ended', NOW + 1, true],
-    ['an ended session', NOW, false],
-  ])('decides %s', (_description, endedAt, expected) => {
-    expect(canEditSession(buildEntitlement({ status: 'expired' }), { endedAt }, NOW)).toBe(
-      expected,
-    );
+  const entitlement = buildEntitlement({ status: 'expired' });
+
+  it('allows an action in a running session', () => {
+    expect(canEditSession(entitlement, { endedAt: null }, NOW)).toBe(true);
+  });
+
+  it('allows an action from before the session ended', () => {
+    expect(canEditSession(entitlement, { endedAt: NOW + 1 }, NOW)).toBe(true);
+  });
+
+  it('refuses an action in an ended session', () => {
+    expect(canEditSession(entitlement, { endedAt: NOW }, NOW)).toBe(false);
   });
 });

@@ -12,18 +12,23 @@ describe('the moon phase', () => {
   });
 });
 
-describe('the sun', () => {
-  it.each([
-    [51.7, false],
-    [69.6, true],
-  ])('at midnight in June at %d° N is up: %s', (lat, expected) => {
-    expect(isSunUp(Date.parse('2026-06-21T00:00Z'), { lat, lon: 0 })).toBe(expected);
+describe('isSunUp at midnight in June', () => {
+  const midnight = Date.parse('2026-06-21T00:00Z');
+
+  it('is false at 51.7° N', () => {
+    expect(isSunUp(midnight, { lat: 51.7, lon: 0 })).toBe(false);
   });
 
+  it('is true at 69.6° N', () => {
+    expect(isSunUp(midnight, { lat: 69.6, lon: 0 })).toBe(true);
+  });
+});
+
+describe('isBeforeSolarNoon in the southern hemisphere', () => {
   it.each([
-    ['06:00', true],
-    ['18:00', false],
-  ])('at %s in the southern hemisphere is before noon: %s', (time, expected) => {
+    { time: '06:00', expected: true },
+    { time: '18:00', expected: false },
+  ])('is $expected at $time', ({ time, expected }) => {
     const at = Date.parse(`2026-10-10T${time}Z`);
 
     expect(isBeforeSolarNoon(at, { lat: -34, lon: 0 })).toBe(expected);

@@ -1,16 +1,7 @@
 import { NOW } from '../../test/builders';
+import { createTestFormatter } from '../../test/createTestFormatter';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/time';
-import { createI18n } from './createI18n';
 import { formatClock } from './formats/formatClock';
-import { createFormatter, type DisplaySettings } from './formatter';
-
-function buildFormatter({
-  locale = 'en',
-  unitWeight = 'kg',
-  unitDistance = 'm',
-}: Partial<DisplaySettings> = {}) {
-  return createFormatter({ t: createI18n(locale).t, locale, unitWeight, unitDistance });
-}
 
 it.each([
   [12.4, 'kg', '12.4 kg'],
@@ -18,11 +9,11 @@ it.each([
   [9.07, 'lb', '20 lb 0 oz'],
   [0.17, 'lb', '6 oz'],
 ] as const)('formats %d kg with the unit %s as %j', (weightKg, unitWeight, expected) => {
-  expect(buildFormatter({ unitWeight }).formatWeight(weightKg)).toBe(expected);
+  expect(createTestFormatter({ unitWeight }).formatWeight(weightKg)).toBe(expected);
 });
 
 it('uses a decimal comma in German', () => {
-  expect(buildFormatter({ locale: 'de' }).formatWeight(12.4)).toBe('12,4 kg');
+  expect(createTestFormatter({ locale: 'de' }).formatWeight(12.4)).toBe('12,4 kg');
 });
 
 it.each([
@@ -30,13 +21,13 @@ it.each([
   [1, '1 wrap'],
   [14.3, '14.3 wraps'],
 ])('formats %d wraps as %j', (distance, expected) => {
-  const { formatDistance } = buildFormatter({ unitDistance: 'wraps' });
+  const { formatDistance } = createTestFormatter({ unitDistance: 'wraps' });
 
   expect(formatDistance({ distance, distanceUnit: 'wraps' })).toBe(expected);
 });
 
 it('formats a time in the UTC offset that it happened in', () => {
-  expect(buildFormatter().formatTime(NOW, -300)).toBe('01:00');
+  expect(createTestFormatter().formatTime(NOW, -300)).toBe('01:00');
 });
 
 it.each([
@@ -44,7 +35,7 @@ it.each([
   [2 * DAY_MS, 'Sat 10 – Mon 12 Oct'],
   [22 * DAY_MS, 'Sat 10 Oct – Sun 1 Nov'],
 ])('formats the days of a %d ms session as %j', (durationMs, expected) => {
-  expect(buildFormatter().formatDayRange(NOW, NOW + durationMs, 0)).toBe(expected);
+  expect(createTestFormatter().formatDayRange(NOW, NOW + durationMs, 0)).toBe(expected);
 });
 
 it.each([
@@ -53,7 +44,7 @@ it.each([
   [120, '2 h'],
   [2465, '41 h'],
 ])('formats a duration of %d minutes as %j', (minutes, expected) => {
-  expect(buildFormatter().formatDuration(minutes * MINUTE_MS)).toBe(expected);
+  expect(createTestFormatter().formatDuration(minutes * MINUTE_MS)).toBe(expected);
 });
 
 it.each([
@@ -65,5 +56,5 @@ it.each([
 });
 
 it('shows a free-text species as typed', () => {
-  expect(buildFormatter().formatSpecies('F1 hybrid')).toBe('F1 hybrid');
+  expect(createTestFormatter().formatSpecies('F1 hybrid')).toBe('F1 hybrid');
 });

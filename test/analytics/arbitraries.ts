@@ -22,7 +22,7 @@ const SPOTS = [
   buildSpot({ id: 'deleted', deleted: true }),
 ];
 
-/** Whole hours, and times just beside them, so that records often meet an edge or each other. */
+/** Mostly whole hours ± 1 ms, so that instants often coincide or fall on a range boundary. */
 function createDurationArbitrary(maxHours: number) {
   return fc
     .tuple(fc.nat(maxHours), fc.constantFrom(0, 0, -1, 1, 1_234_567))

@@ -1,20 +1,14 @@
 import type { WatchCommand } from '../../src/lib/watch/watchCommand';
-import type { WatchConnection, WatchContext } from '../../src/services/watchConnection';
+import type { WatchContext } from '../../src/services/watchConnection';
 import { createListeners } from './createListeners';
 
-export interface FakeWatchConnection extends WatchConnection {
-  publishedContexts: WatchContext[];
-  /** Stores a message from the watch and notifies the subscribers, as the native module does. */
-  receiveMessage: (commandId: string, json: string) => void;
-  receiveCommand: (command: WatchCommand) => void;
-}
-
-export function createFakeWatchConnection(): FakeWatchConnection {
+export function createFakeWatchConnection() {
   const publishedContexts: WatchContext[] = [];
   const jsonByCommandId = new Map<string, string>();
   const { addListener, notifyListeners } = createListeners();
 
-  function receiveMessage(commandId: string, json: string): void {
+  /** Stores a message from the watch and notifies the subscribers, as the native module does. */
+  function receiveMessage(commandId: string, json: string) {
     jsonByCommandId.set(commandId, json);
     notifyListeners();
   }
@@ -22,16 +16,12 @@ export function createFakeWatchConnection(): FakeWatchConnection {
   return {
     publishedContexts,
     receiveMessage,
-    receiveCommand: (command) => receiveMessage(command.commandId, JSON.stringify(command)),
-    async publishContext(context) {
-      publishedContexts.push(context);
-    },
-    async listCommands() {
-      return Array.from(jsonByCommandId, ([commandId, json]) => ({ commandId, json }));
-    },
-    async removeCommand(commandId) {
-      jsonByCommandId.delete(commandId);
-    },
+    receiveCommand: (command: WatchCommand) =>
+      receiveMessage(command.commandId, JSON.stringify(command)),
+    publishContext: async (context: WatchContext) => void publishedContexts.push(context),
+    listCommands: async () =>
+      Array.from(jsonByCommandId, ([commandId, json]) => ({ commandId, json })),
+    removeCommand: async (commandId: string) => void jsonByCommandId.delete(commandId),
     subscribeToCommands: addListener,
   };
 }

@@ -43,6 +43,10 @@ function runExpoBinary(binaryName: 'cli' | 'autolinking', args: string[]): strin
   });
 }
 
+function resolveLinkedModules(platform: 'apple' | 'android'): string {
+  return runExpoBinary('autolinking', ['resolve', '--platform', platform, '--json']);
+}
+
 function readProjectFile(filePath: string): string {
   return readFileSync(path.join(projectDirectory, filePath), 'utf8');
 }
@@ -64,7 +68,7 @@ beforeAll(() => {
     path.join(projectDirectory, 'node_modules'),
   );
   runExpoBinary('cli', ['prebuild', '--no-install']);
-}, 120_000);
+});
 
 afterAll(() => {
   rmSync(projectDirectory, { recursive: true });
@@ -133,12 +137,7 @@ describe('the generated iOS project', () => {
   });
 
   it('links the local modules and the subscriber that activates the watch session', () => {
-    const linkedModules = runExpoBinary('autolinking', [
-      'resolve',
-      '--platform',
-      'apple',
-      '--json',
-    ]);
+    const linkedModules = resolveLinkedModules('apple');
 
     expect(linkedModules).toContain('"StoreKitModule"');
     expect(linkedModules).toContain('"WatchConnectionModule"');
@@ -182,12 +181,7 @@ describe('the generated Android project', () => {
   });
 
   it('links the rod timers module', () => {
-    const linkedModules = runExpoBinary('autolinking', [
-      'resolve',
-      '--platform',
-      'android',
-      '--json',
-    ]);
+    const linkedModules = resolveLinkedModules('android');
 
     expect(linkedModules).toContain('app.bankstick.rodtimers.RodTimersModule');
   });

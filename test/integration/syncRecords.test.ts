@@ -9,18 +9,18 @@ import type { AccountContext } from '../../src/lib/account/accountContext';
 import { deleteSession } from '../../src/lib/session/sessionChanges';
 import { updateSettings } from '../../src/lib/settings/updateSettings';
 import { buildCatch, buildRodPlan } from '../builders';
-import { insertRecords } from '../logFixtures';
+import { insertCatchWithParents, insertRecords } from '../logFixtures';
 import { dropResponse, interceptNextRequest, sendRequest } from '../sync/interceptRequests';
 import { readSyncedTables } from '../sync/readSyncedTables';
 import { setUpTestServer } from '../sync/setUpTestServer';
-import { createDevicePair, insertCatch, syncDevices } from '../sync/syncFixtures';
+import { createDevicePair, syncDevices } from '../sync/syncFixtures';
 
 const getServer = setUpTestServer();
 
 /** Two devices that both hold the same catch. */
 async function createSharedCatch() {
   const { phone, tablet } = await createDevicePair(getServer());
-  const records = await insertCatch(phone);
+  const records = await insertCatchWithParents(phone);
   await syncDevices(phone, tablet);
   return { phone, tablet, ...records };
 }
@@ -133,7 +133,7 @@ describe('deletions', () => {
 describe('an interrupted push', () => {
   it('also sends an edit that is made while it is in flight', async () => {
     const { phone, tablet } = await createDevicePair(getServer());
-    const { catchRecord } = await insertCatch(phone);
+    const { catchRecord } = await insertCatchWithParents(phone);
     interceptNextRequest(phone, '/sync/push', async (request) => {
       await saveNote(phone, catchRecord, 'in flight');
       return sendRequest(request);
@@ -146,7 +146,7 @@ describe('an interrupted push', () => {
 
   it('leaves its records dirty when the response is lost', async () => {
     const { phone } = await createDevicePair(getServer());
-    await insertCatch(phone);
+    await insertCatchWithParents(phone);
     interceptNextRequest(phone, '/sync/push', dropResponse);
 
     await expect(syncDevices(phone)).rejects.toThrow('Network Error');

@@ -1,21 +1,20 @@
 import { rm } from 'node:fs/promises';
 import { Client } from 'pg';
 import { signInTestAccount } from '../../dev/backend/testLogin';
-import { writeEntitlement } from '../../src/db/entitlement';
 import { findRecord } from '../../src/db/records';
 import { listRejectedRecords } from '../../src/db/syncMeta';
 import { getUnsyncedCounts } from '../../src/db/unsyncedCounts';
 import { loadPhotoFile } from '../../src/lib/photos/loadPhotoFile';
 import { requestFullSync } from '../../src/lib/sync/requestSync';
-import { buildCatch, buildEntitlement } from '../builders';
+import { buildCatch } from '../builders';
 import { createTestContext } from '../createTestContext';
-import { insertRecords } from '../logFixtures';
+import { insertCatchWithParents, insertRecords } from '../logFixtures';
+import { setSubscription } from '../setSubscription';
 import { setUpTestServer } from '../sync/setUpTestServer';
 import {
   createDevice,
   createDevicePair,
   getServerPhotoDirectory,
-  insertCatch,
   insertCatchWithPhoto,
   listServerPhotoIds,
   syncDevices,
@@ -71,12 +70,10 @@ describe('a rejected record', () => {
 });
 
 describe('an expired entitlement', () => {
-  const EXPIRED_ENTITLEMENT = buildEntitlement({ status: 'expired' });
-
   it('uploads no record and no photo', async () => {
     const { phone, tablet } = await createDevicePair(getServer());
     const { session } = await insertCatchWithPhoto(phone);
-    await writeEntitlement(phone.database, EXPIRED_ENTITLEMENT);
+    await setSubscription(phone, 'expired');
 
     await syncDevices(phone, tablet);
 
@@ -87,7 +84,7 @@ describe('an expired entitlement', () => {
   it('still downloads records and photos', async () => {
     const { phone, tablet } = await createDevicePair(getServer());
     const { photo } = await insertCatchWithPhoto(phone);
-    await writeEntitlement(tablet.database, EXPIRED_ENTITLEMENT);
+    await setSubscription(tablet, 'expired');
 
     await syncDevices(phone, tablet);
 
@@ -107,7 +104,7 @@ describe('a server restored from an older backup', () => {
 
   it('gets its lost records back from a device', async () => {
     const { phone, tablet } = await createDevicePair(getServer());
-    const { catchRecord } = await insertCatch(phone);
+    const { catchRecord } = await insertCatchWithParents(phone);
     await syncDevices(phone);
     await restoreEmptyBackup(phone.user.id);
 
@@ -116,9 +113,9 @@ describe('a server restored from an older backup', () => {
     expect(await findRecord(tablet.database, 'catch', catchRecord.id)).toEqual(catchRecord);
   });
 
-  it('gets the log of an account that it has lost back after a new sign-in', async () => {
+  it('gets the log of a lost account back after a new sign-in', async () => {
     const { phone } = await createDevicePair(getServer());
-    const { catchRecord } = await insertCatch(phone);
+    const { catchRecord } = await insertCatchWithParents(phone);
     await syncDevices(phone);
     await phone.api.delete('/account');
 

@@ -7,9 +7,9 @@ import type { AccountContext } from '../../src/lib/account/accountContext';
 import { findCatchDetail } from '../../src/lib/catches/findCatchDetail';
 import { downloadForecast } from '../../src/lib/weather/downloadForecast';
 import { fillCatchWeather } from '../../src/lib/weather/fillCatchWeather';
+import { insertCatchWithParents } from '../logFixtures';
 import { setUpTestServer } from '../sync/setUpTestServer';
 import { createDevicePair, syncDevices } from '../sync/syncFixtures';
-import { insertPendingCatch } from '../weather/catchFixtures';
 import { buildForecast, buildForecastDay, buildHours } from '../weather/weatherBuilders';
 
 type WeatherResponse = components['schemas']['WeatherResponse'];
@@ -20,7 +20,7 @@ const KATHMANDU = { lat: 27.7, lon: 85.3 };
 const getServer = setUpTestServer();
 
 async function insertCatchWithWeather(context: AccountContext, at: number) {
-  const catchRecord = await insertPendingCatch(context, { at });
+  const { catchRecord } = await insertCatchWithParents(context, { at });
   const filter = { shouldIncludeSynced: false, limit: 1 };
   const [pendingCatch] = await listPendingCatches(context.database, filter);
   await fillCatchWeather(context, pendingCatch, new AbortController().signal);
@@ -41,15 +41,16 @@ async function listTromsoFactorTypes({ api }: AccountContext, date: string) {
   return factors.map(({ type }) => type);
 }
 
-it.each([
-  ['2026-06-21', false],
-  ['2026-09-21', true],
-])('at 69.6° N on %s, an hour gets the dawn or dusk bonus: %s', async (date, expected) => {
+it('gives no dawn or dusk bonus during the polar day', async () => {
   const { phone } = await createDevicePair(getServer());
 
-  const factorTypes = await listTromsoFactorTypes(phone, date);
+  expect(await listTromsoFactorTypes(phone, '2026-06-21')).not.toContain('dawnOrDusk');
+});
 
-  expect(factorTypes.includes('dawnOrDusk')).toBe(expected);
+it('gives the dawn or dusk bonus after the polar day has ended', async () => {
+  const { phone } = await createDevicePair(getServer());
+
+  expect(await listTromsoFactorTypes(phone, '2026-09-21')).toContain('dawnOrDusk');
 });
 
 it('stores seven whole local days for a spot at UTC+05:45', async () => {
@@ -71,7 +72,7 @@ it('syncs the weather of a catch to another device', async () => {
   expect((await findCatchDetail(tablet, catchRecord.id))?.weather.status).toBe('available');
 });
 
-it('ends a catch older than the provider’s records as unavailable', async () => {
+it('marks the weather unavailable for a catch older than the provider’s records', async () => {
   const { phone } = await createDevicePair(getServer());
 
   const catchRecord = await insertCatchWithWeather(phone, Date.now() - 93 * DAY_MS);

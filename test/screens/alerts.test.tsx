@@ -5,10 +5,9 @@ import { MINUTE_MS } from '../../src/domain/time';
 import type { AlertResponse } from '../../src/services/notifier';
 import type { PermissionStatus } from '../../src/services/permissions';
 import { buildRodPlan, buildSessionDraft, buildSpot, NOW } from '../builders';
-import { typeText } from '../catchScreens';
 import { advanceTime, createTestApp, killApp } from '../createTestApp';
 import { insertRecords, startTestSession } from '../logFixtures';
-import { pressButton } from '../screenActions';
+import { pressButton, typeText } from '../screenActions';
 
 async function launchWithOneMinuteLeft(permissionStatus: PermissionStatus = 'granted') {
   const app = await createTestApp();

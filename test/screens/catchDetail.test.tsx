@@ -3,8 +3,8 @@ import type { CatchInput } from '../../src/domain/catchForm';
 import { importPhotos } from '../../src/lib/catches/catchPhotos';
 import { updateSettings } from '../../src/lib/settings/updateSettings';
 import { insertCatch } from '../catchFixtures';
-import { createEndedSessionApp, typeText } from '../catchScreens';
-import { pressButton } from '../screenActions';
+import { createEndedSessionApp } from '../catchScreens';
+import { pressButton, typeText } from '../screenActions';
 import { setSubscription } from '../setSubscription';
 
 /** A device that holds one catch, with one photo. */

@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 import { writeLog } from '../../src/lib/log/writeLog';
-import { createCatchEntryApp, typeText } from '../catchScreens';
+import { createCatchEntryApp } from '../catchScreens';
 import { advanceTime, killApp } from '../createTestApp';
-import { pressButton } from '../screenActions';
+import { pressButton, typeText } from '../screenActions';
 
 async function openFormWithPhoto() {
   const app = await createCatchEntryApp();

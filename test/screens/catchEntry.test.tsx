@@ -3,9 +3,15 @@ import { MINUTE_MS } from '../../src/domain/time';
 import { updateSettings } from '../../src/lib/settings/updateSettings';
 import { NOW } from '../builders';
 import { insertBite, insertCatch } from '../catchFixtures';
-import { confirmPicker, createCatchEntryApp, typeText } from '../catchScreens';
+import { createCatchEntryApp } from '../catchScreens';
 import { advanceTime } from '../createTestApp';
-import { pressButton, pressRadio } from '../screenActions';
+import {
+  confirmPicker,
+  pressButton,
+  pressButtonsAtOnce,
+  pressRadio,
+  typeText,
+} from '../screenActions';
 
 async function openCatchEntry() {
   const app = await createCatchEntryApp();
@@ -186,10 +192,10 @@ describe('time', () => {
 
 describe('Save', () => {
   it.each([
-    ['Length', '301', 'Enter a length from 1 to 300 cm.'],
-    ['Length', 'long', 'Enter a length from 1 to 300 cm.'],
-    ['Note', 'x'.repeat(2001), 'Use at most 2000 characters.'],
-  ])('is blocked by an invalid %s (case %#)', async (label, text, expectedError) => {
+    ['a length of 301 cm', 'Length', '301', 'Enter a length from 1 to 300 cm.'],
+    ['a length that is not a number', 'Length', 'long', 'Enter a length from 1 to 300 cm.'],
+    ['a note of 2,001 characters', 'Note', 'x'.repeat(2001), 'Use at most 2000 characters.'],
+  ])('is blocked by %s', async (_description, label, text, expectedError) => {
     await openCatchEntry();
 
     await typeText(label, text);
@@ -210,11 +216,8 @@ describe('Save', () => {
   it('writes once for a double tap', async () => {
     const { listCatches } = await openCatchEntry();
     await typeText('Weight in kg', '8');
-    const saveButton = screen.getByRole('button', { name: 'Save catch' });
 
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await advanceTime(0);
+    await pressButtonsAtOnce('Save catch', 'Save catch');
 
     expect(await listCatches()).toHaveLength(1);
   });

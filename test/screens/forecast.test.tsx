@@ -1,8 +1,8 @@
-import axios from 'axios';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { upsertForecast } from '../../src/db/forecasts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { buildSession, buildSpot, NOW } from '../builders';
+import { createOnlineApp } from '../createOnlineApp';
 import { advanceTime, createTestApp } from '../createTestApp';
 import { insertRecords } from '../logFixtures';
 import { pressButton, pressRadio } from '../screenActions';
@@ -13,12 +13,8 @@ const DISTANT_SPOT = buildSpot({ name: 'Mill Pool', lat: 53 });
 
 /** An online device at its only spot, North Bank. The server answers only forecast requests. */
 async function createForecastApp() {
-  const app = await createTestApp();
   const handleForecastRequest = jest.fn(respondWith(buildForecastResponse()));
-  jest.replaceProperty(axios.defaults, 'adapter', (request) =>
-    request.url === '/forecast' ? handleForecastRequest(request) : dropRequest(request),
-  );
-  app.services.deviceStatus.setOnline(true);
+  const app = await createOnlineApp({ '/forecast': handleForecastRequest });
   await insertRecords(app.context, { spot: [buildSpot({ createdAt: NOW })] });
   const storeForecast = (fetchedAt: number) =>
     upsertForecast(app.context.database, buildForecast({ fetchedAt }));
@@ -165,14 +161,17 @@ describe('the strip on Home', () => {
   it.each([
     ['nearest', 'granted', 'North Bank'],
     ['last fished', 'denied', 'Mill Pool'],
-  ] as const)('shows the %s spot when location is %s', async (_, status, expectedName) => {
-    const { context, services, launchApp } = await createForecastApp();
-    const session = buildSession({ spotId: DISTANT_SPOT.id });
-    await insertRecords(context, { spot: [DISTANT_SPOT], session: [session] });
-    services.locator.permission.status = status;
+  ] as const)(
+    'shows the %s spot when location is %s',
+    async (_description, status, expectedName) => {
+      const { context, services, launchApp } = await createForecastApp();
+      const session = buildSession({ spotId: DISTANT_SPOT.id });
+      await insertRecords(context, { spot: [DISTANT_SPOT], session: [session] });
+      services.locator.permission.status = status;
 
-    await launchApp();
+      await launchApp();
 
-    expect(screen.getByText(`Today at ${expectedName}`)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(`Today at ${expectedName}`)).toBeOnTheScreen();
+    },
+  );
 });

@@ -1,11 +1,11 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { HOUR_MS } from '../../src/domain/time';
 import type { AccountContext } from '../../src/lib/account/accountContext';
 import { buildCatch, buildSession, buildSpot } from '../builders';
 import { createTestApp } from '../createTestApp';
 import type { TestServices } from '../createTestServices';
 import { insertRecords } from '../logFixtures';
-import { pressButton, pressRadio } from '../screenActions';
+import { confirmPicker, pressButton, pressRadio } from '../screenActions';
 
 async function insertSession(context: AccountContext, spotName: string, day: string) {
   const spot = buildSpot({ name: spotName });
@@ -65,7 +65,7 @@ describe('with sessions in two years', () => {
   it('filters by a range from the date picker, including its last day', async () => {
     await pressButton('Dates: All time');
     await pressButton(/^To/);
-    fireEvent(screen.UNSAFE_getByType(services.DateTimePicker), 'confirm', new Date(2026, 9, 2));
+    await confirmPicker(services, '2026-10-02T00:00');
     await pressButton('Show these dates');
 
     expect(listSessionDays()).toEqual(['Fri 2 Oct']);

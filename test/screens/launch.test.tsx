@@ -1,6 +1,9 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-import { advanceTime, createTestApp, renderApp } from '../createTestApp';
+import { screen } from 'expo-router/testing-library';
+import { buildSpot } from '../builders';
+import { createTestApp, renderApp } from '../createTestApp';
 import { createTestServices } from '../createTestServices';
+import { insertRecords } from '../logFixtures';
+import { pressButton } from '../screenActions';
 
 const EMPTY_HOME_TEXT = 'No sessions yet – start your first';
 
@@ -21,9 +24,12 @@ it('opens Home with no network when credentials are stored', async () => {
 describe('when the migration fails', () => {
   async function launchWithNewerSchema() {
     const app = await createTestApp();
-    await app.context.database.runScript('PRAGMA user_version = 99');
+    await insertRecords(app.context, { spot: [buildSpot()] });
+    const [sqlite] = app.services.databaseFiles.files.values();
+    const schemaVersion = Number(sqlite.pragma('user_version', { simple: true }));
+    sqlite.pragma(`user_version = ${schemaVersion + 1}`);
     await app.launchApp();
-    return app;
+    return { ...app, restoreSchemaVersion: () => sqlite.pragma(`user_version = ${schemaVersion}`) };
   }
 
   it('shows the recovery screen', async () => {
@@ -32,18 +38,17 @@ describe('when the migration fails', () => {
     expect(screen.getByText('Your log didn’t open')).toBeOnTheScreen();
   });
 
-  it('keeps the database file', async () => {
-    const { services } = await launchWithNewerSchema();
+  it('keeps the log', async () => {
+    const { context } = await launchWithNewerSchema();
 
-    expect(services.databaseFiles.files.size).toBe(1);
+    expect(await context.database.getAll('SELECT id FROM spots')).toHaveLength(1);
   });
 
   it('opens the log on a retry that succeeds', async () => {
-    const { context } = await launchWithNewerSchema();
-    await context.database.runScript('PRAGMA user_version = 1');
+    const { restoreSchemaVersion } = await launchWithNewerSchema();
+    restoreSchemaVersion();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-    await advanceTime(0);
+    await pressButton('Try again');
 
     expect(await screen.findByText(EMPTY_HOME_TEXT)).toBeOnTheScreen();
   });

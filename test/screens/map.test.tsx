@@ -3,8 +3,7 @@ import type { Spot } from '../../src/domain/records';
 import { buildSession, buildSpot } from '../builders';
 import { createTestApp } from '../createTestApp';
 import { insertRecords } from '../logFixtures';
-import { layOutMap } from '../mapActions';
-import { pressButton } from '../screenActions';
+import { layOutMap, pressButton } from '../screenActions';
 import { setSubscription } from '../setSubscription';
 
 const DEGREES_PER_METRE = 1 / 111_320;

@@ -3,7 +3,7 @@ import { readSessionDraft } from '../../src/db/sessionDraft';
 import { buildSpot } from '../builders';
 import { createTestApp } from '../createTestApp';
 import { insertRecords } from '../logFixtures';
-import { pressButton, pressRadio } from '../screenActions';
+import { pressButton, pressRadio, typeText } from '../screenActions';
 import { insertPastSession } from '../setupFixtures';
 
 const spot = buildSpot({ sectors: ['Peg 4'] });
@@ -59,7 +59,7 @@ it('stores the entered details in the draft', async () => {
 
   await pressRadio('Peg 4');
   await pressRadio('Feeder');
-  fireEvent.changeText(screen.getByLabelText('Title (optional)'), 'Club match');
+  await typeText('Title (optional)', 'Club match');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Overnight' }));
   await pressButton('Set up rods');
 
@@ -75,8 +75,8 @@ it('stores the entered details in the draft', async () => {
 describe('after a new spot is saved', () => {
   async function createSpot() {
     await pressButton(/New spot here/);
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Heron Pit');
-    fireEvent.changeText(screen.getByLabelText('Sector 1'), 'Dam wall');
+    await typeText('Name', 'Heron Pit');
+    await typeText('Sector 1', 'Dam wall');
     await pressButton('Save spot');
   }
 
@@ -91,7 +91,7 @@ describe('after a new spot is saved', () => {
 
   it('keeps the title that was typed before', async () => {
     await openNewSession();
-    fireEvent.changeText(screen.getByLabelText('Title (optional)'), 'Club match');
+    await typeText('Title (optional)', 'Club match');
 
     await createSpot();
 
@@ -103,7 +103,7 @@ it('selects a sector that has just been added', async () => {
   await openNewSession();
 
   await pressButton('Add sector');
-  fireEvent.changeText(screen.getByLabelText('Sector name'), 'The Point');
+  await typeText('Sector name', 'The Point');
   await pressButton('Save');
 
   expect(screen.getByRole('radio', { name: 'The Point' })).toBeChecked();
@@ -112,7 +112,7 @@ it('selects a sector that has just been added', async () => {
 it('shows an error for a title of 61 characters', async () => {
   await openNewSession();
 
-  fireEvent.changeText(screen.getByLabelText('Title (optional)'), 'x'.repeat(61));
+  await typeText('Title (optional)', 'x'.repeat(61));
 
   expect(screen.getByRole('alert')).toHaveTextContent(/60 characters/);
 });
@@ -143,7 +143,7 @@ describe('the suggestion', () => {
   it('is absent after a single session', async () => {
     await openNewSession([rod]);
 
-    expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Apply' })).not.toBeOnTheScreen();
   });
 
   it('is reverted by Undo', async () => {

@@ -1,13 +1,13 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { ROD_COLOURS } from '../../src/constants/rodColours';
 import { readSessionDraft, writeSessionDraft } from '../../src/db/sessionDraft';
 import type { SessionDraft } from '../../src/domain/sessionDraft';
 import { listLiveSessions } from '../../src/lib/session/liveSessions';
 import { findDefaultSetup } from '../../src/lib/setup/defaultSetup';
 import { buildMarker, buildRodPlan, buildSession, buildSessionDraft, buildSpot } from '../builders';
-import { advanceTime, createTestApp, killApp } from '../createTestApp';
+import { createTestApp, killApp } from '../createTestApp';
 import { insertRecords } from '../logFixtures';
-import { pressButton, pressRadio } from '../screenActions';
+import { pressButton, pressButtonsAtOnce, pressRadio, typeText } from '../screenActions';
 import { insertPastSession } from '../setupFixtures';
 
 const spot = buildSpot();
@@ -45,9 +45,7 @@ it('resumes the draft from Home after an app kill', async () => {
 it('starts with a rod that was added but has not been rendered yet', async () => {
   const { context } = await openRodSetup();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Add rod' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Start' }));
-  await advanceTime(0);
+  await pressButtonsAtOnce('Add rod', 'Start');
 
   const [liveSession] = await listLiveSessions(context);
   expect(liveSession.rods).toHaveLength(2);
@@ -56,9 +54,7 @@ it('starts with a rod that was added but has not been rendered yet', async () =>
 it('shows no error after a double tap on Start', async () => {
   const { services } = await openRodSetup();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Start' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Start' }));
-  await advanceTime(0);
+  await pressButtonsAtOnce('Start', 'Start');
 
   expect(services.dialogs.alerts).toEqual([]);
 });
@@ -117,7 +113,7 @@ describe('the rod editor', () => {
   it('shows an inline error for a timer of 601 minutes', async () => {
     await openRodEditor();
 
-    fireEvent.changeText(screen.getByLabelText('Timer'), '601');
+    await typeText('Timer', '601');
     await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter whole minutes from 1 to 600.');
@@ -135,7 +131,7 @@ describe('the rod editor', () => {
   it('applies a unit that is picked after the distance was typed', async () => {
     const { readDraft } = await openRodEditor();
 
-    fireEvent.changeText(screen.getByLabelText('Distance'), '18');
+    await typeText('Distance', '18');
     await pressRadio('wraps');
     await pressButton('Save');
 
@@ -158,8 +154,7 @@ describe('the rod editor', () => {
     const { services } = await openRodEditor();
     services.dialogs.shouldConfirm = false;
 
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Margin');
-    await advanceTime(0);
+    await typeText('Name', 'Margin');
     await pressButton('Close');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Margin');
@@ -169,7 +164,7 @@ describe('the rod editor', () => {
     const { context } = await openRodEditor();
     await context.database.runScript('PRAGMA query_only = ON');
 
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Margin');
+    await typeText('Name', 'Margin');
     await pressButton('Save');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Margin');
@@ -181,8 +176,8 @@ describe('markers', () => {
     await openRodSetup();
 
     await pressButton('Add marker');
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Silt');
-    fireEvent.changeText(screen.getByLabelText('Distance'), '52,5');
+    await typeText('Name', 'Silt');
+    await typeText('Distance', '52,5');
     await pressButton('Save');
 
     expect(screen.getByLabelText('Left at 60 m. Silt at 52.5 m.')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 import { NOW } from '../builders';
-import { advanceTime, createTestApp } from '../createTestApp';
+import { createTestApp } from '../createTestApp';
 import { startTestSession } from '../logFixtures';
-import { pressButton } from '../screenActions';
+import { pressButton, returnToForeground } from '../screenActions';
 
 const NOTICE_TITLE = 'Alerts may be late';
 
@@ -15,9 +15,9 @@ beforeEach(async () => {
 });
 
 it('opens Live Session when a widget launches the app', async () => {
-  const view = await app.launchApp('/session/live');
+  await app.launchApp('/session/live');
 
-  expect(view.getPathname()).toBe('/session/live');
+  expect(screen).toHavePathname('/session/live');
 });
 
 it('shows a pause that the watch sent while the app was closed', async () => {
@@ -56,8 +56,7 @@ describe('while exact alarms are denied', () => {
   it('removes the warning when the app returns with the permission', async () => {
     exactAlarms.isAllowed.mockResolvedValue(true);
 
-    app.services.deviceStatus.enterForeground();
-    await advanceTime(0);
+    await returnToForeground(app.services);
 
     expect(screen.queryByText(NOTICE_TITLE)).not.toBeOnTheScreen();
   });

@@ -1,14 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 import { findRecord } from '../../src/db/records';
 import { insertBite, insertCatch, RECAST_TIME } from '../catchFixtures';
-import {
-  confirmPicker,
-  createCatchEntryApp,
-  createEndedSessionApp,
-  typeText,
-} from '../catchScreens';
+import { createCatchEntryApp, createEndedSessionApp } from '../catchScreens';
 import { createTestApp } from '../createTestApp';
-import { pressButton, pressRadio } from '../screenActions';
+import { confirmPicker, pressButton, pressRadio, typeText } from '../screenActions';
 import { setSubscription } from '../setSubscription';
 
 /** Opens a session whose only event is a bite on "Left" at 07:00. */
@@ -20,7 +15,7 @@ async function openSessionWithBite() {
   return { ...app, bite, readSession };
 }
 
-describe('states', () => {
+describe('the summary', () => {
   it('totals the weight of the catches', async () => {
     const { context, rodId, openSession } = await createEndedSessionApp();
     await insertCatch(context, { rodId, weightKg: 14.1 });

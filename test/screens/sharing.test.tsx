@@ -61,7 +61,7 @@ describe.each([
   { subject: 'catch', url: CATCH_URL },
   { subject: 'period', url: '/analytics' },
 ])('the $subject card', ({ url }) => {
-  it('reveals no secret in its image, caption or file name by default', async () => {
+  it('reveals no spot, setup, title or note in its image, caption or file name by default', async () => {
     const { launchApp, sharing, imageTexts } = await createSharingApp();
     await launchApp(url);
 

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { buildCast, buildCatch, buildSession, buildSpot } from '../builders';
 import { createTestApp } from '../createTestApp';
 import { insertRecords } from '../logFixtures';
-import { pressButton } from '../screenActions';
+import { pressButton, typeText } from '../screenActions';
 import { setSubscription } from '../setSubscription';
 
 /** North Bank has one session in Peg 4, with one fish in 10 rod-hours. */
@@ -45,7 +45,7 @@ it('shows a renamed sector in the comparison and on its session', async () => {
   await openSpot();
 
   await pressButton('Edit spot');
-  fireEvent.changeText(screen.getByLabelText('Sector 1'), 'The Point');
+  await typeText('Sector 1', 'The Point');
   await pressButton('Save spot');
 
   expect(screen.getAllByText('The Point')).toHaveLength(2);

@@ -1,11 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 import { listSpotsWithTotals } from '../../src/db/spotSummaries';
 import { buildSpot } from '../builders';
-import { typeText } from '../catchScreens';
 import { advanceTime, createTestApp } from '../createTestApp';
 import { insertRecords } from '../logFixtures';
-import { layOutMap, moveMap } from '../mapActions';
-import { pressButton } from '../screenActions';
+import { layOutMap, moveMap, pressButton, typeText } from '../screenActions';
 
 const DEVICE_POSITION = { lat: 51.69, lon: -1.69 };
 const BALATON = { lat: 46.83, lon: 17.73 };

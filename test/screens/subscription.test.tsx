@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import type { SubscriptionPreset } from '../../dev/billing/storeAccount';
-import { advanceTime, createTestApp } from '../createTestApp';
-import { pressButton } from '../screenActions';
+import { createTestApp } from '../createTestApp';
+import { pressButton, returnToForeground } from '../screenActions';
 import { setSubscription } from '../setSubscription';
 
 async function launchWithSubscription(subscription: SubscriptionPreset, initialUrl: string) {
@@ -38,11 +38,10 @@ describe('Home', () => {
   });
 
   it('shows an expiry that happened while the app was in the background', async () => {
-    const { billing, deviceStatus } = await launchWithSubscription('active', '/');
-    await billing.setSubscription('expired');
+    const services = await launchWithSubscription('active', '/');
+    await services.billing.setSubscription('expired');
 
-    deviceStatus.enterForeground();
-    await advanceTime(0);
+    await returnToForeground(services);
 
     expect(screen.getByText(/your log is read-only/)).toBeOnTheScreen();
   });

@@ -1,12 +1,12 @@
-import axios from 'axios';
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import type { WireRecord } from '../../src/api/sync';
 import { writeLastSyncedAt } from '../../src/db/syncProgress';
 import { encodeRecord } from '../../src/lib/sync/wireRecords';
-import { buildCatch, buildPhoto, buildSession, buildSpot, NOW } from '../builders';
-import { advanceTime, createTestApp } from '../createTestApp';
-import { insertRecords, startTestSession } from '../logFixtures';
-import { pressButton } from '../screenActions';
+import { buildPhoto, buildSpot, NOW } from '../builders';
+import { createOnlineApp } from '../createOnlineApp';
+import { createTestApp } from '../createTestApp';
+import { insertCatchWithParents, insertRecords, startTestSession } from '../logFixtures';
+import { pressButton, returnToForeground } from '../screenActions';
 import { setSubscription } from '../setSubscription';
 import {
   dropRequest,
@@ -25,30 +25,24 @@ function respondToPush(result: object): RequestHandler {
   };
 }
 
-/** An online device. `server` holds a handler for each path, which a test can replace. */
-async function createOnlineApp() {
-  const server: Partial<Record<string, RequestHandler>> = {
+function createSyncingApp() {
+  return createOnlineApp({
     '/sync/pull': respondWithPage([]),
     '/sync/push': respondToPush({ status: 'accepted' }),
-  };
-  const adapter: RequestHandler = (request) => (server[request.url ?? ''] ?? dropRequest)(request);
-  jest.replaceProperty(axios.defaults, 'adapter', [adapter]);
-  const app = await createTestApp();
-  app.services.deviceStatus.setOnline(true);
-  return { ...app, server };
+  });
 }
 
 afterEach(() => jest.restoreAllMocks());
 
 describe('Home', () => {
   it('does not claim an empty log while the first sync runs', async () => {
-    const { server, launchApp } = await createOnlineApp();
-    server['/sync/pull'] = neverRespond;
+    const { handlersByPath, launchApp } = await createSyncingApp();
+    handlersByPath['/sync/pull'] = neverRespond;
 
     await launchApp();
 
     expect(screen.getByText('Downloading your log')).toBeOnTheScreen();
-    expect(screen.queryByText(/No sessions yet/)).toBeNull();
+    expect(screen.queryByText(/No sessions yet/)).not.toBeOnTheScreen();
   });
 
   it('says when the device is offline', async () => {
@@ -61,9 +55,9 @@ describe('Home', () => {
   });
 
   it('keeps a running session when it asks for a new sign-in', async () => {
-    const { context, server, launchApp } = await createOnlineApp();
+    const { context, handlersByPath, launchApp } = await createSyncingApp();
     await startTestSession(context);
-    server['/sync/pull'] = respondWithError(401, 'unauthorized');
+    handlersByPath['/sync/pull'] = respondWithError(401, 'unauthorized');
 
     await launchApp();
 
@@ -72,28 +66,20 @@ describe('Home', () => {
   });
 
   it('downloads a visible photo once the other device has uploaded it', async () => {
-    const { context, services, server, launchApp } = await createOnlineApp();
-    const spot = buildSpot();
-    const session = buildSession({ spotId: spot.id });
-    const catchRecord = buildCatch({ sessionId: session.id });
+    const { context, services, handlersByPath, launchApp } = await createSyncingApp();
+    const { session, catchRecord } = await insertCatchWithParents(context);
     const photo = buildPhoto({ sessionId: session.id, catchId: catchRecord.id });
-    await insertRecords(context, {
-      spot: [spot],
-      session: [session],
-      catch: [catchRecord],
-      photo: [photo],
-    });
+    await insertRecords(context, { photo: [photo] });
     await launchApp();
     const uploadedPhoto = encodeRecord(
       'photo',
       { ...photo, remoteKey: 'key' },
       { version: 2, updatedAt: NOW },
     );
-    server['/sync/pull'] = respondWithPage([uploadedPhoto]);
-    server['/photos/key'] = respondWith(new ArrayBuffer(8));
+    handlersByPath['/sync/pull'] = respondWithPage([uploadedPhoto]);
+    handlersByPath['/photos/key'] = respondWith(new ArrayBuffer(8));
 
-    act(() => services.deviceStatus.enterForeground());
-    await advanceTime(0);
+    await returnToForeground(services);
 
     expect(await context.photoStore.findUri(photo.id)).not.toBeNull();
   });
@@ -101,11 +87,11 @@ describe('Home', () => {
 
 describe('Settings', () => {
   it('backs up waiting changes on Sync now', async () => {
-    const { context, server, launchApp } = await createOnlineApp();
+    const { context, handlersByPath, launchApp } = await createSyncingApp();
     await insertRecords(context, { spot: [buildSpot()] });
-    server['/sync/pull'] = dropRequest;
+    handlersByPath['/sync/pull'] = dropRequest;
     await launchApp('/settings');
-    server['/sync/pull'] = respondWithPage([]);
+    handlersByPath['/sync/pull'] = respondWithPage([]);
 
     await pressButton('Sync now');
 
@@ -113,23 +99,25 @@ describe('Settings', () => {
   });
 
   it('resumes the backup when an expired subscription is renewed', async () => {
-    const { context, services, launchApp } = await createOnlineApp();
+    const { context, services, launchApp } = await createSyncingApp();
     await insertRecords(context, { spot: [buildSpot()] });
     await setSubscription(context, 'expired');
     await launchApp('/settings');
     expect(screen.getByText('Backup is paused')).toBeOnTheScreen();
 
     await services.billing.setSubscription('active');
-    act(() => services.deviceStatus.enterForeground());
-    await advanceTime(0);
+    await returnToForeground(services);
 
     expect(screen.getByText('Everything is backed up')).toBeOnTheScreen();
   });
 
   it('lists a rejected record with its reason', async () => {
-    const { context, server, launchApp } = await createOnlineApp();
+    const { context, handlersByPath, launchApp } = await createSyncingApp();
     await insertRecords(context, { spot: [buildSpot()] });
-    server['/sync/push'] = respondToPush({ status: 'rejected', reason: 'name is too long' });
+    handlersByPath['/sync/push'] = respondToPush({
+      status: 'rejected',
+      reason: 'name is too long',
+    });
     await launchApp('/settings');
 
     await pressButton(/Not backed up/);
@@ -148,9 +136,9 @@ describe('Settings', () => {
   });
 
   it('signs out without waiting for the server', async () => {
-    const { server, launchApp } = await createOnlineApp();
-    server['/sync/pull'] = neverRespond;
-    server['/auth/sign-out'] = neverRespond;
+    const { handlersByPath, launchApp } = await createSyncingApp();
+    handlersByPath['/sync/pull'] = neverRespond;
+    handlersByPath['/auth/sign-out'] = neverRespond;
     await launchApp('/settings');
 
     await pressButton('Sign out');
@@ -162,9 +150,9 @@ describe('Settings', () => {
     ['succeeds', respondWith(null), 'Your account has been deleted'],
     ['fails', dropRequest, /We couldn’t confirm the deletion/],
     ['needs a new sign-in', respondWithError(401, 'unauthorized'), 'Sign in again'],
-  ])('says when an account deletion %s', async (_, handler, expectedText) => {
-    const { server, launchApp } = await createOnlineApp();
-    server['/account'] = handler;
+  ])('says when an account deletion %s', async (_description, handler, expectedText) => {
+    const { handlersByPath, launchApp } = await createSyncingApp();
+    handlersByPath['/account'] = handler;
     await launchApp('/settings');
 
     await pressButton('Delete account');

@@ -6,10 +6,10 @@ import { queuePhotoUploads } from '../../src/db/photoFiles';
 import type { AccountContext } from '../../src/lib/account/accountContext';
 import type { Credentials } from '../../src/lib/auth/credentials';
 import { runSync } from '../../src/lib/sync/runSync';
-import { buildCatch, buildPhoto, buildSession } from '../builders';
+import { buildPhoto } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { createTestServices } from '../createTestServices';
-import { insertRecords } from '../logFixtures';
+import { insertCatchWithParents, insertRecords } from '../logFixtures';
 import type { TestServer } from '../server/startTestServer';
 
 export function createDevice({ apiUrl }: TestServer, credentials: Credentials) {
@@ -34,19 +34,12 @@ export async function createJpeg(): Promise<Uint8Array<ArrayBuffer>> {
   return new Uint8Array(await image.jpeg().toBuffer());
 }
 
-export async function insertCatch(context: AccountContext) {
-  const session = buildSession();
-  const catchRecord = buildCatch({ sessionId: session.id });
-  await insertRecords(context, { session: [session], catch: [catchRecord] });
-  return { session, catchRecord };
-}
-
 /** Inserts a catch with a queued photo. The file is a JPEG unless `bytes` is given. */
 export async function insertCatchWithPhoto(
   context: AccountContext,
   bytes?: Uint8Array<ArrayBuffer>,
 ) {
-  const { session, catchRecord } = await insertCatch(context);
+  const { session, catchRecord } = await insertCatchWithParents(context);
   const photo = buildPhoto({ sessionId: session.id, catchId: catchRecord.id });
   await context.photoStore.writeFile(photo.id, bytes ?? (await createJpeg()));
   await insertRecords(context, { photo: [photo] });

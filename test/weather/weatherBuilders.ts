@@ -2,6 +2,7 @@ import type { components } from '../../src/api/schema.generated';
 import { getActivityLabel } from '../../src/domain/activityScore';
 import type { Forecast, ForecastDay } from '../../src/domain/forecast/forecast';
 import type { ScoredHour } from '../../src/domain/forecast/scoredHours';
+import type { Catch, WeatherSnapshot } from '../../src/domain/records';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
 import type { WeatherReadings } from '../../src/domain/weather';
 import { NOW } from '../builders';
@@ -98,4 +99,12 @@ export function buildForecastResponse({
     sunEventTimes: days.flatMap((day) => [day.sunrise, day.sunset]).filter((time) => time !== null),
     credit: 'Test weather',
   };
+}
+
+export function buildWeatherSnapshot(
+  catchRecord: Catch,
+  readings = buildReadings(),
+): WeatherSnapshot {
+  const { id: catchId, weatherSnapshotId: id, sessionId, at } = catchRecord;
+  return { id, catchId, sessionId, at, ...readings, credit: 'Test weather' };
 }

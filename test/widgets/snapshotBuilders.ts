@@ -2,12 +2,10 @@ import type { Rod } from '../../src/domain/records';
 import type { RodSnapshot } from '../../src/domain/rodSnapshot';
 import { MINUTE_MS } from '../../src/domain/time';
 import { buildWidgetTimeline, type WidgetTimeline } from '../../src/domain/widgetTimeline';
-import { createI18n } from '../../src/i18n/createI18n';
-import { createFormatter, type DisplaySettings } from '../../src/i18n/formatter';
+import { type DisplaySettings } from '../../src/i18n/formatter';
 import { buildRodSnapshot, type SnapshotSource } from '../../src/lib/rodSnapshot/buildRodSnapshot';
 import { buildRod, NOW } from '../builders';
-
-const i18n = createI18n('en');
+import { createTestFormatter } from '../createTestFormatter';
 
 /** A rod with a 20-minute timer that expires `minutesLeft` after `NOW`. */
 export function buildRunningRod(name: string, minutesLeft: number): Rod {
@@ -25,11 +23,10 @@ export function buildTestSnapshot(
   source: Partial<SnapshotSource>,
   settings: Partial<DisplaySettings> = {},
 ): RodSnapshot {
-  const { locale = 'en', unitWeight = 'kg', unitDistance = 'm' } = settings;
   const summary = { spotName: 'North Bank', sector: 'Peg 4', catchCount: 2 };
   return buildRodSnapshot(
     { summary, rods: [], recentSpecies: [], ...source },
-    createFormatter({ t: i18n.getFixedT(locale), locale, unitWeight, unitDistance }),
+    createTestFormatter(settings),
   );
 }
 

@@ -30,10 +30,10 @@ it.each([
   });
 });
 
-it('names no time when the Good hours last until midnight', () => {
+it('is goodAllDay when the Good hours last until midnight', () => {
   expect(getOutlookAt(22, [22, 23])).toEqual({ type: 'goodAllDay' });
 });
 
-it('says so when neither today nor tomorrow has a Good hour left', () => {
+it('is noGoodHours when neither today nor tomorrow has a Good hour left', () => {
   expect(getOutlookAt(6, [5])).toEqual({ type: 'noGoodHours' });
 });

@@ -1,11 +1,8 @@
+import { createTestFormatter } from '../../../test/createTestFormatter';
 import { buildReadings } from '../../../test/weather/weatherBuilders';
-import { createI18n } from '../createI18n';
-import { createFormatter } from '../formatter';
 import { createWeatherFormats } from './weatherFormats';
 
-const { formatTemperature, formatWeather } = createWeatherFormats(
-  createFormatter({ t: createI18n('en').t, locale: 'en', unitWeight: 'kg', unitDistance: 'm' }),
-);
+const { formatTemperature, formatWeather } = createWeatherFormats(createTestFormatter());
 
 it('rounds temperature, wind and pressure', () => {
   const readings = buildReadings({ tempC: 13.6, windKph: 12.2, pressureHpa: 1008.7 });

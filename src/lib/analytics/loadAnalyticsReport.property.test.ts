@@ -14,7 +14,7 @@ import { loadAnalyticsReport } from './loadAnalyticsReport';
 const SEED = 20261010;
 const RUN_COUNT = 300;
 
-/** Removes what is undefined: a group's spelling, the order of tied setups and rounding error. */
+/** Removes what is unspecified: a group's spelling, the order of tied setups and rounding error. */
 function normalizeReport(report: AnalyticsReport) {
   return {
     ...report,

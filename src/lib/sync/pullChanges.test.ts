@@ -37,16 +37,19 @@ describe('a page from a newer app version', () => {
     ['field', { ...session, data: { ...session.data, ticketPrice: 20 } }],
     ['nested field', { ...session, type: 'setupTemplate', data: template }],
     ['enum value', { ...session, data: { ...session.data, fishingType: 'fly' } }],
-  ])('is neither applied nor skipped if it has an unknown %s', async (_, unsupportedRecord) => {
-    const context = await createTestContext();
-    const spot = encodeRecord('spot', buildSpot(), FIRST_VERSION);
+  ])(
+    'is neither applied nor skipped if it has an unknown %s',
+    async (_description, unsupportedRecord) => {
+      const context = await createTestContext();
+      const spot = encodeRecord('spot', buildSpot(), FIRST_VERSION);
 
-    const pull = pullPage(context, [spot, unsupportedRecord]);
+      const pull = pullPage(context, [spot, unsupportedRecord]);
 
-    await expect(pull).rejects.toThrow(UnsupportedRecordError);
-    expect(await findRecord(context.database, 'spot', spot.id)).toBeNull();
-    expect(await readSyncCursor(context.database)).toBe(INITIAL_CURSOR);
-  });
+      await expect(pull).rejects.toThrow(UnsupportedRecordError);
+      expect(await findRecord(context.database, 'spot', spot.id)).toBeNull();
+      expect(await readSyncCursor(context.database)).toBe(INITIAL_CURSOR);
+    },
+  );
 });
 
 it('keeps the cursor when a page cannot be written', async () => {

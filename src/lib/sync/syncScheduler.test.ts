@@ -1,6 +1,5 @@
 import { buildSpot, NOW } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
-import { createTestServices } from '../../../test/createTestServices';
 import {
   dropRequest,
   interceptRequests,
@@ -17,12 +16,11 @@ import { encodeRecord } from './wireRecords';
 
 let stopScheduler: StopTask;
 
-/** Nothing is dirty, so each run makes exactly one request. The run at start has been made. */
+/** Completes the initial sync. Nothing is dirty, so `handleRequest` gets one call per later sync. */
 async function startScheduler(handler: RequestHandler = respondWithPage([])) {
   jest.useFakeTimers({ now: NOW });
-  const services = createTestServices();
-  services.deviceStatus.setOnline(true);
-  const context = { ...(await createTestContext({ services })), services };
+  const context = await createTestContext();
+  context.services.deviceStatus.setOnline(true);
   const handleRequest = jest.fn(handler);
   interceptRequests(context, handleRequest);
   stopScheduler = startSyncScheduler(context);
@@ -163,7 +161,7 @@ describe('a server that never answers', () => {
     expect(syncStore.getState()).toMatchObject({ isRunning: false, failure: null });
   });
 
-  it('holds waitForSync no longer than its timeout', async () => {
+  it('does not block waitForSync beyond its timeout', async () => {
     const context = await startScheduler(neverRespond);
 
     const syncEnd = waitForSync(context, SECOND_MS);

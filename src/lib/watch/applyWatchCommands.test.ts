@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { buildEntitlement, NOW } from '../../../test/builders';
+import { NOW } from '../../../test/builders';
 import { createTestContext, type TestContext } from '../../../test/createTestContext';
 import { startTestSession } from '../../../test/logFixtures';
-import { writeEntitlement } from '../../db/entitlement';
+import { setSubscription } from '../../../test/setSubscription';
 import { getRecord } from '../../db/records';
 import { listSessionBites } from '../../db/tables/bites';
 import { listSessionCatches } from '../../db/tables/catches';
@@ -106,7 +106,7 @@ it('keeps a catch that arrives after the session has ended', async () => {
 
 it('refuses a catch made after the end when the subscription has expired', async () => {
   await endSession(context, { sessionId: rod.sessionId, rating: null });
-  await writeEntitlement(context.database, buildEntitlement({ status: 'expired' }));
+  await setSubscription(context, 'expired');
   context.clock.now = getTimeAtMinute(12);
   storeCommand(11, TENCH_CATCH);
 

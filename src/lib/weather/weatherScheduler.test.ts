@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildCatch, buildSession, buildSpot, NOW } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
-import { createTestServices } from '../../../test/createTestServices';
-import { insertRecords } from '../../../test/logFixtures';
+import { insertCatchWithParents, insertRecords } from '../../../test/logFixtures';
 import {
   dropRequest,
   interceptRequests,
@@ -11,7 +10,6 @@ import {
   respondWithError,
   type RequestHandler,
 } from '../../../test/sync/interceptRequests';
-import { insertPendingCatch } from '../../../test/weather/catchFixtures';
 import { buildReadings } from '../../../test/weather/weatherBuilders';
 import { WEATHER_TIMEOUT_MS } from '../../api/weather';
 import { listSessionWeatherSnapshots } from '../../db/tables/weatherSnapshots';
@@ -36,9 +34,8 @@ function delayHandler(handler: RequestHandler, delayMs: number): RequestHandler 
 
 async function startScheduler(handler = respondWithWeather) {
   jest.useFakeTimers({ now: NOW });
-  const services = createTestServices();
-  services.deviceStatus.setOnline(true);
-  const context = await createTestContext({ services });
+  const context = await createTestContext();
+  context.services.deviceStatus.setOnline(true);
   const handleRequest = jest.fn(handler);
   interceptRequests(context, handleRequest);
   stopScheduler = startWeatherScheduler(context);
@@ -57,10 +54,10 @@ afterEach(async () => {
 });
 
 describe('a saved catch', () => {
-  it('gets the snapshot that it names', async () => {
+  it('gets a snapshot with its weatherSnapshotId', async () => {
     const { context, listSnapshotsAfter } = await startScheduler();
 
-    const catchRecord = await insertPendingCatch(context);
+    const { catchRecord } = await insertCatchWithParents(context);
 
     expect(await listSnapshotsAfter(0, catchRecord)).toMatchObject([
       { id: catchRecord.weatherSnapshotId, tempC: 14, credit: 'Test weather' },
@@ -70,7 +67,7 @@ describe('a saved catch', () => {
   it('requests the weather at its spot and its time', async () => {
     const { context, handleRequest } = await startScheduler(neverRespond);
 
-    await insertPendingCatch(context, { at: Date.parse('2026-10-09T07:10Z') });
+    await insertCatchWithParents(context, { at: Date.parse('2026-10-09T07:10Z') });
     await jest.advanceTimersByTimeAsync(0);
 
     const [request] = handleRequest.mock.calls[0];
@@ -81,22 +78,22 @@ describe('a saved catch', () => {
     const { context, handleRequest } = await startScheduler();
     context.services.deviceStatus.setOnline(false);
 
-    await insertPendingCatch(context);
+    await insertCatchWithParents(context);
     await jest.advanceTimersByTimeAsync(HOUR_MS);
 
     expect(handleRequest).not.toHaveBeenCalled();
   });
 
-  it('is filled at once with more than a batch of others', async () => {
+  it('is filled without delay when the queue exceeds one batch', async () => {
     const { context, listSnapshotsAfter } = await startScheduler();
-    const catchRecord = await insertPendingCatch(context);
-    const others = Array.from({ length: 20 }, () =>
+    const { catchRecord } = await insertCatchWithParents(context);
+    const others = Array.from({ length: WEATHER_BATCH_SIZE }, () =>
       buildCatch({ sessionId: catchRecord.sessionId }),
     );
 
     await insertRecords(context, { catch: others });
 
-    expect(await listSnapshotsAfter(0, catchRecord)).toHaveLength(21);
+    expect(await listSnapshotsAfter(0, catchRecord)).toHaveLength(WEATHER_BATCH_SIZE + 1);
   });
 });
 
@@ -105,11 +102,11 @@ describe('failures', () => {
     ['a timeout', delayHandler(dropRequest, WEATHER_TIMEOUT_MS)],
     ['a server error', respondWithError(500, 'internal_error')],
     ['a Wi-Fi login page', respondWith('<html></html>')],
-  ])('retries within a minute of %s', async (_, failingHandler) => {
+  ])('retries within a minute of %s', async (_description, failingHandler) => {
     const { context, handleRequest, listSnapshotsAfter } = await startScheduler();
     handleRequest.mockImplementationOnce(failingHandler);
 
-    const catchRecord = await insertPendingCatch(context);
+    const { catchRecord } = await insertCatchWithParents(context);
 
     expect(await listSnapshotsAfter(0, catchRecord)).toEqual([]);
     expect(await listSnapshotsAfter(MINUTE_MS, catchRecord)).toMatchObject([{ tempC: 14 }]);
@@ -119,7 +116,8 @@ describe('failures', () => {
     const { context, listSnapshotsAfter } = await startScheduler((request) =>
       Date.parse(request.params.at) === NOW ? dropRequest(request) : respondWithWeather(request),
     );
-    const { sessionId } = await insertPendingCatch(context, { at: NOW });
+    const { session } = await insertCatchWithParents(context, { at: NOW });
+    const sessionId = session.id;
     const failingCatches = Array.from({ length: WEATHER_BATCH_SIZE }, () =>
       buildCatch({ sessionId, at: NOW }),
     );
@@ -134,7 +132,7 @@ describe('failures', () => {
     const { context, handleRequest } = await startScheduler();
     context.syncStore.setState({ failure: 'signInRequired' });
 
-    await insertPendingCatch(context);
+    await insertCatchWithParents(context);
     await jest.advanceTimersByTimeAsync(HOUR_MS);
 
     expect(handleRequest).not.toHaveBeenCalled();
@@ -142,7 +140,7 @@ describe('failures', () => {
 
   it('leaves no timer after it is stopped during a request', async () => {
     const { context } = await startScheduler(neverRespond);
-    await insertPendingCatch(context);
+    await insertCatchWithParents(context);
     await jest.advanceTimersByTimeAsync(0);
 
     await stopScheduler();
@@ -154,7 +152,7 @@ describe('failures', () => {
 describe('a change during the request', () => {
   async function startSlowRequest() {
     const scheduler = await startScheduler(delayHandler(respondWithWeather, 5 * SECOND_MS));
-    const catchRecord = await insertPendingCatch(scheduler.context);
+    const { catchRecord } = await insertCatchWithParents(scheduler.context);
     await jest.advanceTimersByTimeAsync(SECOND_MS);
     return { ...scheduler, catchRecord };
   }

@@ -44,7 +44,7 @@ export async function createSimulation(server: TestServer, seed: number): Promis
 
 export async function runStep(simulation: Simulation, [deviceName, event]: Step): Promise<void> {
   const device = simulation.devices[deviceName];
-  // Clocks often stand still between steps, so that full ties occur.
+  // Most steps do not advance the clocks, so that edits tie in both version and updatedAt.
   const elapsedMs = simulation.random.pickItem([0, 0, 0, MINUTE_MS]);
   for (const { clock } of Object.values(simulation.devices)) clock.now += elapsedMs;
 
