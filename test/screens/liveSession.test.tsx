@@ -6,10 +6,9 @@ import { listRunningSessions } from '../../src/db/tables/sessions';
 import type { SessionDraft } from '../../src/domain/sessionDraft';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { buildRodPlan, buildSession, NOW } from '../builders';
-import { typeText } from '../catchScreens';
 import { advanceTime, createTestApp } from '../createTestApp';
 import { insertRecords, startTestSession } from '../logFixtures';
-import { pressButton, pressRadio } from '../screenActions';
+import { pressButton, pressRadio, typeText } from '../screenActions';
 
 async function openLiveSession(draft: Partial<SessionDraft> = {}) {
   const { context, services, launchApp } = await createTestApp();
