@@ -5,8 +5,8 @@ import { summarizeDays } from '../../src/domain/forecast/daySummaries';
 import { DAY_MS } from '../../src/domain/time';
 import type { AccountContext } from '../../src/lib/account/accountContext';
 import { findCatchDetail } from '../../src/lib/catches/findCatchDetail';
+import { downloadCatchWeather } from '../../src/lib/weather/downloadCatchWeather';
 import { downloadForecast } from '../../src/lib/weather/downloadForecast';
-import { fillCatchWeather } from '../../src/lib/weather/fillCatchWeather';
 import { insertCatchWithParents } from '../logFixtures';
 import { setUpTestServer } from '../sync/setUpTestServer';
 import { createDevicePair, syncDevices } from '../sync/syncFixtures';
@@ -23,7 +23,7 @@ async function insertCatchWithWeather(context: AccountContext, at: number) {
   const { catchRecord } = await insertCatchWithParents(context, { at });
   const filter = { shouldIncludeSynced: false, limit: 1 };
   const [pendingCatch] = await listPendingCatches(context.database, filter);
-  await fillCatchWeather(context, pendingCatch, new AbortController().signal);
+  await downloadCatchWeather(context, pendingCatch, new AbortController().signal);
   return catchRecord;
 }
 

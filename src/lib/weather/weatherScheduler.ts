@@ -3,7 +3,7 @@ import { SECOND_MS } from '../../domain/time';
 import type { AccountContext } from '../account/accountContext';
 import { subscribeToEvents, type AccountEventName } from '../account/accountEvents';
 import { startEventTask, type StopTask } from '../account/startEventTask';
-import { fillCatchWeather } from './fillCatchWeather';
+import { downloadCatchWeather } from './downloadCatchWeather';
 
 /** Short enough that a request that times out is retried twice within a minute. */
 const WEATHER_RETRY_DELAY_MS = 15 * SECOND_MS;
@@ -39,7 +39,7 @@ export function startWeatherScheduler(context: AccountContext): StopTask {
       limit: WEATHER_BATCH_SIZE,
     });
     const results = await Promise.all(
-      pendingCatches.map((pendingCatch) => fillCatchWeather(context, pendingCatch, signal)),
+      pendingCatches.map((pendingCatch) => downloadCatchWeather(context, pendingCatch, signal)),
     );
     if (results.includes(false)) retryTimeoutId = setTimeout(requestRun, WEATHER_RETRY_DELAY_MS);
   });

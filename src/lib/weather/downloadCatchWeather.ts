@@ -4,7 +4,7 @@ import type { AccountContext } from '../account/accountContext';
 import { writeLog } from '../log/writeLog';
 
 /** Fetches and saves the weather of one catch. Resolves to false if it must be tried again. */
-export async function fillCatchWeather(
+export async function downloadCatchWeather(
   context: AccountContext,
   pendingCatch: PendingCatch,
   signal: AbortSignal,
