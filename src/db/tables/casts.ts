@@ -21,11 +21,11 @@ export function upsertCasts(executor: SqlExecutor, casts: readonly Cast[]): Prom
        :stickMixKey, :groundbaitKey
      )`,
     casts.map((cast) => ({
-      ...cast,
       rigKey: createGroupingKey(cast.rig),
       hookBaitKey: createGroupingKey(cast.hookBait),
       stickMixKey: createGroupingKey(cast.stickMix),
       groundbaitKey: createGroupingKey(cast.groundbait),
+      ...cast,
     })),
   );
 }

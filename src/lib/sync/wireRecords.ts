@@ -21,14 +21,24 @@ export function encodeRecord<Type extends RecordType>(
   const { id, ...data } = codec.encode(record);
   // TypeScript cannot relate `type` to `data`. The type of RECORD_CODECS checks each pair.
   return {
-    ...encodeSyncMeta({ type, id, version, updatedAt }),
+    type,
+    id,
+    version,
+    updatedAt: instantCodec.encode(updatedAt),
     deleted: false,
     data,
   } as WireRecord;
 }
 
-export function encodeTombstone(syncMeta: SyncMeta): WireRecord {
-  return { ...encodeSyncMeta(syncMeta), deleted: true, data: null };
+export function encodeTombstone({ type, id, version, updatedAt }: SyncMeta): WireRecord {
+  return {
+    type,
+    id,
+    version,
+    updatedAt: instantCodec.encode(updatedAt),
+    deleted: true,
+    data: null,
+  };
 }
 
 export function decodeRecord(wireRecord: WireRecord): VersionedRecord {
@@ -39,16 +49,7 @@ export function decodeRecord(wireRecord: WireRecord): VersionedRecord {
   const updatedAt = instantCodec.decode(wireRecord.updatedAt);
   if (data === null) return { type, id, version, updatedAt, record: null };
 
-  const result = RECORD_CODECS[type].safeParse({ ...data, id });
+  const result = RECORD_CODECS[type].safeParse({ id, ...data });
   if (!result.success) throw new UnsupportedRecordError(wireRecord, z.prettifyError(result.error));
   return { type, id, version, updatedAt, record: result.data };
-}
-
-function encodeSyncMeta({
-  type,
-  id,
-  version,
-  updatedAt,
-}: SyncMeta): Omit<WireRecord, 'deleted' | 'data'> {
-  return { type, id, version, updatedAt: instantCodec.encode(updatedAt) };
 }
