@@ -39,7 +39,8 @@ export function writeUploadState(
   uploadState: UploadState,
 ): Promise<void> {
   return executor.runStatement(
-    'INSERT OR REPLACE INTO photo_files (photo_id, upload_state) VALUES (:photoId, :uploadState)',
+    `INSERT OR REPLACE INTO photo_files (photo_id, upload_state, orphaned)
+     VALUES (:photoId, :uploadState, NOT EXISTS (SELECT 1 FROM photos WHERE id = :photoId))`,
     { photoId, uploadState },
   );
 }
@@ -47,8 +48,7 @@ export function writeUploadState(
 /** Returns the ids of the files whose photo record has been deleted. */
 export async function listOrphanedFileIds(executor: SqlExecutor): Promise<string[]> {
   const rows = await executor.getAll<{ photoId: string }>(
-    `SELECT photo_id AS photoId FROM photo_files
-     WHERE NOT EXISTS (SELECT 1 FROM photos WHERE photos.id = photo_id)`,
+    'SELECT photo_id AS photoId FROM photo_files WHERE orphaned = 1',
   );
   return rows.map(({ photoId }) => photoId);
 }

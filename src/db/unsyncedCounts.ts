@@ -23,7 +23,7 @@ export async function getUnsyncedCounts(executor: SqlExecutor): Promise<Unsynced
          COUNT(*) FILTER (WHERE upload_state = 'rejected') AS rejectedPhotoCount
        FROM photo_files
        JOIN photos ON photos.id = photo_id
-       WHERE upload_state <> 'done'
+       WHERE upload_state IN ('pending', 'failed', 'rejected')
      )
      SELECT * FROM record_counts, photo_counts`,
   );

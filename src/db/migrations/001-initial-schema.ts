@@ -172,8 +172,6 @@ const DEVICE_TABLES = `
   ) WITHOUT ROWID;
   CREATE INDEX dirty_sync_meta ON sync_meta (rejection_reason) WHERE dirty = 1;
 
-  CREATE TABLE photo_files (photo_id TEXT PRIMARY KEY, upload_state TEXT NOT NULL) WITHOUT ROWID;
-
   CREATE TABLE device_state (key TEXT PRIMARY KEY, value TEXT NOT NULL);
 
   CREATE TABLE forecasts (
@@ -213,4 +211,20 @@ const PENDING_WEATHER_QUEUE = `
   END;
 `;
 
-export const INITIAL_SCHEMA = SYNCED_TABLES + DEVICE_TABLES + PENDING_WEATHER_QUEUE;
+/** The files to upload or to remove are looked up after every write, so both have an index. */
+const PHOTO_FILE_QUEUES = `
+  CREATE TABLE photo_files (
+    photo_id TEXT PRIMARY KEY,
+    upload_state TEXT NOT NULL,
+    orphaned INTEGER NOT NULL DEFAULT 0
+  ) WITHOUT ROWID;
+  CREATE INDEX photo_files_by_upload_state ON photo_files (upload_state);
+  CREATE INDEX orphaned_photo_files ON photo_files (orphaned) WHERE orphaned = 1;
+
+  CREATE TRIGGER orphan_file_of_deleted_photo AFTER DELETE ON photos BEGIN
+    UPDATE photo_files SET orphaned = 1 WHERE photo_id = OLD.id;
+  END;
+`;
+
+export const INITIAL_SCHEMA =
+  SYNCED_TABLES + DEVICE_TABLES + PHOTO_FILE_QUEUES + PENDING_WEATHER_QUEUE;
