@@ -2,7 +2,10 @@ import type { RodSetup } from '../../domain/records';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { CAST_END_SQL } from '../castDuration';
 import type { SqlExecutor } from '../database';
+import { readInBatches } from '../readInBatches';
 import { CANDIDATE_SESSION_SQL, type ReportScope } from './scope';
+
+const SESSIONS_PER_BATCH = 1000;
 
 /** A grouping key holds no line break, so two setups never share this key. */
 export const SETUP_KEY_SQL =
@@ -25,10 +28,32 @@ export interface CastGroup extends Pick<RodSetup, 'rig' | 'hookBait' | 'stickMix
 
 /**
  * Reading casts is most of the cost of a report, so this one pass serves both the hours and the
- * setups. Casts are clipped to the range. MATERIALIZED makes SQLite look up each cast's end once,
- * and CAST restores integer division where a driver has bound a number as a REAL.
+ * setups. Each batch of sessions has its own groups.
  */
-export function listCastGroups(executor: SqlExecutor, scope: ReportScope): Promise<CastGroup[]> {
+export async function listCastGroups(
+  executor: SqlExecutor,
+  scope: ReportScope,
+): Promise<CastGroup[]> {
+  const sessions = await executor.getAll<{ id: string }>(
+    `SELECT id FROM sessions WHERE ${CANDIDATE_SESSION_SQL}`,
+    scope,
+  );
+  const sessionIds = sessions.map(({ id }) => id);
+  const batches = await readInBatches(sessionIds, SESSIONS_PER_BATCH, (batchIds) =>
+    listSessionCastGroups(executor, batchIds, scope),
+  );
+  return batches.flat();
+}
+
+/**
+ * Casts are clipped to the range. MATERIALIZED makes SQLite look up each cast's end once, and CAST
+ * restores integer division where a driver has bound a number as a REAL.
+ */
+function listSessionCastGroups(
+  executor: SqlExecutor,
+  sessionIds: readonly string[],
+  scope: ReportScope,
+): Promise<CastGroup[]> {
   const offsetSql = `casts.utc_offset_minutes * ${MINUTE_MS}`;
   return executor.getAll(
     `WITH
@@ -39,7 +64,7 @@ export function listCastGroups(executor: SqlExecutor, scope: ReportScope): Promi
            CAST(MIN(:localEnd, ${CAST_END_SQL} + ${offsetSql}) AS INTEGER) AS local_end
          FROM sessions
          CROSS JOIN casts ON casts.session_id = sessions.id
-         WHERE ${CANDIDATE_SESSION_SQL}
+         WHERE sessions.id IN (SELECT value FROM json_each(:sessionIds))
        ),
        cast_groups AS (
          SELECT
@@ -61,6 +86,6 @@ export function listCastGroups(executor: SqlExecutor, scope: ReportScope): Promi
        casts.rig, casts.hook_bait AS hookBait, casts.stick_mix AS stickMix
      FROM cast_groups
      CROSS JOIN casts ON casts.rowid = cast_groups.cast_rowid`,
-    scope,
+    { ...scope, sessionIds: JSON.stringify(sessionIds) },
   );
 }

@@ -1,12 +1,12 @@
 import type { SqlExecutor } from '../../db/database';
 import { listAllSessionIds } from '../../db/export/sessionIds';
+import { readInBatches } from '../../db/readInBatches';
 import { getCalendarDay } from '../../domain/dateRange';
 import type { Formatter } from '../../i18n/formatter';
 import type { SharedCsvFile } from '../../services/sharing';
 import type { CsvTable } from './csvTable';
 import { BYTE_ORDER_MARK, formatCsvLines } from './csvText';
 
-/** Between batches, the screen can render and a rod command can use the database. */
 const SESSIONS_PER_BATCH = 200;
 
 /** Returns null if `table` has no rows. */
@@ -20,13 +20,12 @@ export async function createCsvFile<Row>(
   const columns = table.listColumns(formatter);
   const sessionIds = await listAllSessionIds(executor);
 
-  let body = '';
-  for (let startIndex = 0; startIndex < sessionIds.length; startIndex += SESSIONS_PER_BATCH) {
-    const batchIds = sessionIds.slice(startIndex, startIndex + SESSIONS_PER_BATCH);
+  const batchTexts = await readInBatches(sessionIds, SESSIONS_PER_BATCH, async (batchIds) => {
     const rows = await table.listRows(executor, batchIds, now);
     const values = rows.map((row) => columns.map(({ getValue }) => getValue(row)));
-    body += formatCsvLines(values, formatter);
-  }
+    return formatCsvLines(values, formatter);
+  });
+  const body = batchTexts.join('');
   if (body === '') return null;
 
   const headers = columns.map(({ name, unit }) =>
