@@ -4,8 +4,10 @@ import type { Tackle } from '../domain/tackleOptions';
 import { createGroupingKey } from '../domain/text';
 import { CAST_END_SQL } from './castDuration';
 import type { SqlExecutor } from './database';
+import { readInBatches } from './readInBatches';
 
 const RECENT_SESSION_COUNT = 30;
+const SESSIONS_PER_BATCH = 200;
 
 /** Includes soft-deleted spots, whose sessions remain in the log. */
 export function listSpotPositions(
@@ -15,9 +17,27 @@ export function listSpotPositions(
 }
 
 /** Covers the ended sessions at the spots `spotIds`. */
-export function listSetupUsages(
+export async function listSetupUsages(
   executor: SqlExecutor,
   spotIds: readonly string[],
+  now: number,
+): Promise<SetupUsage[]> {
+  const sessions = await executor.getAll<{ id: string }>(
+    `SELECT id
+     FROM sessions
+     WHERE spot_id IN (SELECT value FROM json_each(:spotIds)) AND state = 'ended'`,
+    { spotIds: JSON.stringify(spotIds) },
+  );
+  const sessionIds = sessions.map(({ id }) => id);
+  const batches = await readInBatches(sessionIds, SESSIONS_PER_BATCH, (batchIds) =>
+    listSessionSetupUsages(executor, batchIds, now),
+  );
+  return batches.flat();
+}
+
+function listSessionSetupUsages(
+  executor: SqlExecutor,
+  sessionIds: readonly string[],
   now: number,
 ): Promise<SetupUsage[]> {
   return executor.getAll(
@@ -31,12 +51,11 @@ export function listSetupUsages(
      FROM sessions
      JOIN casts ON casts.session_id = sessions.id
      JOIN rods ON rods.id = casts.rod_id
-     WHERE sessions.spot_id IN (SELECT value FROM json_each(:spotIds))
-       AND sessions.state = 'ended'
+     WHERE sessions.id IN (SELECT value FROM json_each(:sessionIds))
      GROUP BY
        casts.rod_id, casts.rig_key, casts.hook_bait_key, casts.stick_mix_key,
        casts.groundbait_key, casts.timer_minutes, casts.distance, casts.distance_unit`,
-    { spotIds: JSON.stringify(spotIds), now },
+    { sessionIds: JSON.stringify(sessionIds), now },
   );
 }
 
