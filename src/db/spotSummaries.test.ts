@@ -1,7 +1,7 @@
 import { buildSession, buildSpot } from '../../test/builders';
 import { createTestContext } from '../../test/createTestContext';
 import { insertRecords } from '../../test/logFixtures';
-import { listSpotsWithTotals } from './spotSummaries';
+import { listSpotsWithLastVisit, listSpotsWithTotals } from './spotSummaries';
 
 it('counts an unrated session without lowering the average rating', async () => {
   const context = await createTestContext();
@@ -31,4 +31,26 @@ it('leaves out a deleted spot', async () => {
   await insertRecords(context, { spot: [buildSpot({ deleted: true })] });
 
   expect(await listSpotsWithTotals(context.database)).toEqual([]);
+});
+
+it('takes the last visit from the latest session at the spot', async () => {
+  const context = await createTestContext();
+  const spot = buildSpot();
+  await insertRecords(context, {
+    spot: [spot],
+    session: [
+      buildSession({ spotId: spot.id, startedAt: 2000 }),
+      buildSession({ spotId: spot.id, startedAt: 1000 }),
+      buildSession({ startedAt: 3000 }),
+    ],
+  });
+
+  expect(await listSpotsWithLastVisit(context.database)).toEqual([{ ...spot, lastFishedAt: 2000 }]);
+});
+
+it('lists no last visit for a deleted spot', async () => {
+  const context = await createTestContext();
+  await insertRecords(context, { spot: [buildSpot({ deleted: true })] });
+
+  expect(await listSpotsWithLastVisit(context.database)).toEqual([]);
 });

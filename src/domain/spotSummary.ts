@@ -1,23 +1,26 @@
 import { getMetresBetween } from './coordinates';
 import type { Coordinates, Spot } from './records';
 
-export type SpotWithTotals = Spot & {
+export type SpotWithLastVisit = Spot & { lastFishedAt: number | null };
+
+export type SpotWithTotals = SpotWithLastVisit & {
   sessionCount: number;
   /** Null when no session has a rating. */
   averageRating: number | null;
-  lastFishedAt: number | null;
 };
 
 /** `metresAway` is null while the device's position is unknown. */
-export type SpotSummary = SpotWithTotals & { metresAway: number | null };
+export type WithDistance<T> = T & { metresAway: number | null };
+
+export type SpotSummary = WithDistance<SpotWithTotals>;
 
 export type RatingBand = 'low' | 'fair' | 'good';
 
 /** Sorts nearest first, and without a `position`, most recently fished or created first. */
-export function summarizeSpots(
-  spots: SpotWithTotals[],
+export function summarizeSpots<T extends SpotWithLastVisit>(
+  spots: T[],
   position: Coordinates | null,
-): SpotSummary[] {
+): WithDistance<T>[] {
   return spots
     .map((spot) => ({ ...spot, metresAway: position && getMetresBetween(position, spot) }))
     .sort(

@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 
-import { listSpotsWithTotals } from '../db/spotSummaries';
+import { listSpotsWithLastVisit, listSpotsWithTotals } from '../db/spotSummaries';
+import { findDefaultForecastSpot } from '../domain/forecast/forecastSpot';
+import type { Spot } from '../domain/records';
 import { type SpotSummary, summarizeSpots } from '../domain/spotSummary';
 import type { QueryState } from './queryClient';
 import { useLogQuery } from './useLogQuery';
@@ -22,4 +24,13 @@ export function useSpotSummaries(): QueryState<SpotSummary[]> {
 export function useSpotSummary(spotId: string): QueryState<SpotSummary | null> {
   const { data: spots, ...queryState } = useSpotSummaries();
   return { ...queryState, data: spots && (spots.find(({ id }) => id === spotId) ?? null) };
+}
+
+/** Undefined while loading, and when there is no spot. */
+export function useDefaultForecastSpot(): Spot | undefined {
+  const position = usePosition();
+  const { data: spots = [] } = useLogQuery(['spotsWithLastVisit'], ({ database }) =>
+    listSpotsWithLastVisit(database),
+  );
+  return findDefaultForecastSpot(summarizeSpots(spots, position));
 }

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findDefaultForecastSpot } from '../../domain/forecast/forecastSpot';
 import type { Spot } from '../../domain/records';
 import { useForecast } from '../../hooks/useForecast';
-import { useSpotSummaries } from '../../hooks/useSpotSummaries';
+import { useDefaultForecastSpot } from '../../hooks/useSpotSummaries';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
 import { Notice } from '../common/Notice';
 import { SectionHeader } from '../common/SectionHeader';
@@ -16,8 +15,7 @@ const PLACEHOLDER_HEIGHTS = [196];
 /** Today's fish activity at the default spot. Renders nothing while there is no spot. */
 export function ForecastStrip(): ReactElement | null {
   const { t } = useTranslation();
-  const { data: spots = [] } = useSpotSummaries();
-  const spot = findDefaultForecastSpot(spots);
+  const spot = useDefaultForecastSpot();
   if (spot === undefined) return null;
 
   const openForecast = (): void =>

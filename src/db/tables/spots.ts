@@ -1,7 +1,7 @@
 import type { Spot } from '../../domain/records';
 import type { SqlExecutor } from '../database';
 
-type SpotRow = Omit<Spot, 'sectors' | 'deleted'> & { sectors: string; deleted: number };
+export type SpotRow = Omit<Spot, 'sectors' | 'deleted'> & { sectors: string; deleted: number };
 
 const SELECT_SPOTS = `
   SELECT
@@ -34,6 +34,6 @@ export async function listSpotsByIds(
   return rows.map(parseSpotRow);
 }
 
-function parseSpotRow(row: SpotRow): Spot {
+export function parseSpotRow(row: SpotRow): Spot {
   return { ...row, sectors: JSON.parse(row.sectors) as string[], deleted: row.deleted === 1 };
 }

@@ -1,9 +1,11 @@
-import type { SpotSummary } from '../spotSummary';
+import type { SpotWithLastVisit, WithDistance } from '../spotSummary';
 
 /**
  * Returns the nearest spot, or without a position the last fished one, or else the newest.
  * `spots` must be in the order of `summarizeSpots`.
  */
-export function findDefaultForecastSpot(spots: readonly SpotSummary[]): SpotSummary | undefined {
+export function findDefaultForecastSpot<T extends WithDistance<SpotWithLastVisit>>(
+  spots: readonly T[],
+): T | undefined {
   return spots.find((spot) => spot.metresAway !== null || spot.lastFishedAt !== null) ?? spots[0];
 }
