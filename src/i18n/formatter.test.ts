@@ -13,7 +13,7 @@ it.each([
 });
 
 it('uses a decimal comma in German', () => {
-  expect(createTestFormatter({ locale: 'de' }).formatWeight(12.4)).toBe('12,4 kg');
+  expect(createTestFormatter({ locale: 'de' }).formatWeight(12.4)).toBe('12,4\u00A0kg');
 });
 
 it.each([

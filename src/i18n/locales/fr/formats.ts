@@ -1,5 +1,5 @@
 export const formats = {
-  kilograms: '{{value}} kg',
+  kilograms: '{{value}}\u00A0kg',
   poundsOunces: '{{pounds}} lb {{ounces}} oz',
   ounces: '{{ounces}} oz',
   weightUnit: { kg: 'kg', lb: 'lb-oz' },
