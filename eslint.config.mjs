@@ -179,7 +179,10 @@ export default defineConfig(
     rules: {
       'playwright/expect-expect': [
         'error',
-        { assertFunctionNames: ['saveScreenshot'], assertFunctionPatterns: ['^expect'] },
+        {
+          assertFunctionNames: ['saveScreenshot', 'captureScreen'],
+          assertFunctionPatterns: ['^expect'],
+        },
       ],
     },
   },
