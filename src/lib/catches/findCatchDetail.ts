@@ -1,4 +1,4 @@
-import { findBestOtherWeight } from '../../db/bestWeight';
+import { listPersonalBests } from '../../db/analytics/personalBests';
 import { findRecord, getRecord } from '../../db/records';
 import { listSessionSummaries } from '../../db/sessionSummaries';
 import { listCatchPhotos } from '../../db/tables/photos';
@@ -29,11 +29,11 @@ export async function findCatchDetail(
   const [sessionSummary] = await listSessionSummaries(database, [catchRecord.sessionId]);
   if (sessionSummary === undefined) return null;
 
-  const { rodId, castId, weightKg, weatherSnapshotId } = catchRecord;
+  const { rodId, castId, weatherSnapshotId } = catchRecord;
   const { spotId } = await getRecord(database, 'session', catchRecord.sessionId);
   const spot = await findRecord(database, 'spot', spotId);
   const snapshot = await findRecord(database, 'weatherSnapshot', weatherSnapshotId);
-  const bestOtherWeightKg = await findBestOtherWeight(database, catchRecord);
+  const personalBests = await listPersonalBests(database);
   return {
     catchRecord,
     sessionSummary,
@@ -42,6 +42,6 @@ export async function findCatchDetail(
     spot,
     weather: describeCatchWeather(snapshot, spot),
     photos: await listCatchPhotos(database, catchId),
-    isPersonalBest: weightKg >= (bestOtherWeightKg ?? 0),
+    isPersonalBest: personalBests.some(({ id }) => id === catchId),
   };
 }
