@@ -1,9 +1,9 @@
 import { HISTORY_PAGE_SIZE } from '../src/db/sessionHistory';
 import { DAY_MS, HOUR_MS } from '../src/domain/time';
 import { buildRod, buildSession, buildSpot, NOW } from '../test/builders';
+import { deleteWithConfirmation } from './support/commonSteps';
 import { expect, test } from './support/fixtures';
 import { getSessionCards, openHistory } from './support/historySteps';
-import { pushTestRecords } from './support/pushTestRecords';
 import { swipeLeft } from './support/swipeLeft';
 
 const SESSION_COUNT = 2 * HISTORY_PAGE_SIZE + 1;
@@ -21,9 +21,8 @@ function buildDailySessions() {
   return { spot: spots, session: sessions, rod: rods };
 }
 
-test.beforeEach(async ({ page, apiUrl, credentials, openSignedIn }) => {
-  await pushTestRecords(apiUrl, credentials, buildDailySessions());
-  await openSignedIn(page);
+test.beforeEach(async ({ page, openWithRecords }) => {
+  await openWithRecords(buildDailySessions());
   await openHistory(page);
 });
 
@@ -41,8 +40,7 @@ test('the Delete swipe action removes a session', async ({ page }) => {
   const card = page.getByRole('button', { name: /^Lake 2\b/ });
 
   await swipeLeft(card);
-  await page.getByRole('button', { name: 'Delete' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await deleteWithConfirmation(page, 'Delete');
 
   await expect(card).toBeHidden();
 });

@@ -1,18 +1,22 @@
+import { buildSpot } from '../test/builders';
+import { goBack } from './support/commonSteps';
 import { expect, test } from './support/fixtures';
-import { addSpot, goBack, openMapTab } from './support/spotSteps';
+import { openMapTab } from './support/spotSteps';
 
-test('two spots 10 m apart can both be opened from the map', async ({ signedInPage: page }) => {
+test('two spots 10 m apart can both be opened from the map', async ({ page, openWithRecords }) => {
+  const spots = [
+    buildSpot({ name: 'North Bank', lat: 51.7 }),
+    buildSpot({ name: 'Mill Pool', lat: 51.70009 }),
+  ];
+  await openWithRecords({ spot: spots });
   await openMapTab(page);
-  await addSpot(page, 'North Bank', '51.70000, -1.60000');
-  await goBack(page);
-  await addSpot(page, 'Mill Pool', '51.70009, -1.60000');
 
-  for (const name of ['North Bank', 'Mill Pool']) {
-    await goBack(page);
+  for (const { name } of spots) {
     await page.getByRole('button', { name: '2 spots here' }).click();
     await page.getByRole('dialog').getByRole('button', { name }).click();
 
     await expect(page.getByRole('heading', { name })).toBeVisible();
+    await goBack(page);
   }
 });
 

@@ -3,7 +3,6 @@ import sharp from 'sharp';
 import { buildLargeSession } from './support/buildLargeSession';
 import { pickPhotos } from './support/catchSteps';
 import { expect, test } from './support/fixtures';
-import { pushTestRecords } from './support/pushTestRecords';
 
 function createGeotaggedJpeg(): Promise<Buffer> {
   return sharp({ create: { width: 4000, height: 3000, channels: 3, background: 'olive' } })
@@ -20,10 +19,10 @@ async function readImageFile(image: Locator): Promise<Buffer> {
   return Buffer.from(bytes);
 }
 
-test.beforeEach(async ({ apiUrl, credentials, signedInPage }) => {
+test.beforeEach(async ({ page, openWithRecords }) => {
   const records = buildLargeSession();
-  await pushTestRecords(apiUrl, credentials, records);
-  await signedInPage.goto(`/session/${records.session[0].id}`);
+  await openWithRecords(records);
+  await page.goto(`/session/${records.session[0].id}`);
 });
 
 test('a timeline of 60 fish renders only the rows near the viewport', async ({ page }) => {

@@ -1,13 +1,10 @@
 import { pickRodSetup } from '../src/domain/rodSetup';
 import { buildCast, buildRod, buildSession, buildSpot } from '../test/builders';
 import { expect, test } from './support/fixtures';
-import { pushTestRecords } from './support/pushTestRecords';
 
 test('acceptance 6: Apply fills in the rods at a spot with two ended sessions', async ({
   page,
-  apiUrl,
-  credentials,
-  openSignedIn,
+  openWithRecords,
 }) => {
   const spot = buildSpot();
   const sessions = [buildSession({ spotId: spot.id }), buildSession({ spotId: spot.id })];
@@ -17,13 +14,12 @@ test('acceptance 6: Apply fills in the rods at a spot with two ended sessions', 
   const casts = rods.map((rod) =>
     buildCast({ ...pickRodSetup(rod), sessionId: rod.sessionId, rodId: rod.id }),
   );
-  await pushTestRecords(apiUrl, credentials, {
+  await openWithRecords({
     spot: [spot],
     session: sessions,
     rod: rods,
     cast: casts,
   });
-  await openSignedIn(page);
 
   await page.getByRole('button', { name: 'New session' }).click();
   await page.getByRole('button', { name: 'Apply' }).click();

@@ -2,19 +2,12 @@ import sharp from 'sharp';
 import { buildSession } from '../test/builders';
 import { downloadSharedFile } from './support/downloadSharedFile';
 import { expect, test } from './support/fixtures';
-import { pushTestRecords } from './support/pushTestRecords';
 
 // At this density, which many Android phones have, 1080 pixels are not a whole number of points.
 test.use({ deviceScaleFactor: 2.625 });
 
-test('shares a JPEG of exactly 1080 × 1350 pixels', async ({
-  page,
-  apiUrl,
-  credentials,
-  openSignedIn,
-}) => {
-  await pushTestRecords(apiUrl, credentials, { session: [buildSession()] });
-  await openSignedIn(page);
+test('shares a JPEG of exactly 1080 × 1350 pixels', async ({ page, openWithRecords }) => {
+  await openWithRecords({ session: [buildSession()] });
   await page.getByRole('tab', { name: 'Analytics' }).click();
 
   const download = await downloadSharedFile(

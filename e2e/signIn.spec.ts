@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
+import { TEST_LOGIN_CODE } from '../dev/backend/testLogin';
 import { expect, test } from './support/fixtures';
 import { requestSignInCode } from './support/signInSteps';
-
-const EMPTY_HOME_TEXT = 'No sessions yet – start your first';
 
 async function submitWrongCode(page: Page, code: string) {
   const response = page.waitForResponse('**/auth/verify');
@@ -16,7 +15,7 @@ test('a pasted code signs the angler in', async ({ page }) => {
 
   await page.getByLabel('Six-digit code').fill(' 123 456 ');
 
-  await expect(page.getByText(EMPTY_HOME_TEXT)).toBeAttached();
+  await expect(page.getByRole('button', { name: 'Start free month' })).toBeVisible();
 });
 
 test('a wrong code gets an inline error', async ({ page }) => {
@@ -31,7 +30,7 @@ test('the right code is refused after five wrong ones', async ({ page }) => {
   await requestSignInCode(page);
   for (const digit of '12345') await submitWrongCode(page, digit.repeat(6));
 
-  await page.getByLabel('Six-digit code').fill('123456');
+  await page.getByLabel('Six-digit code').fill(TEST_LOGIN_CODE);
 
   await expect(page.getByText('Too many wrong tries')).toBeVisible();
 });

@@ -1,3 +1,5 @@
+import { TEST_LOGIN_CODE } from '../dev/backend/testLogin';
+import { buildSession, buildSpot } from '../test/builders';
 import { expect, test } from './support/fixtures';
 import { getSessionCards, openHistory } from './support/historySteps';
 import { requestSignInCode } from './support/signInSteps';
@@ -7,7 +9,7 @@ test('acceptance 1: a fresh install goes through the Paywall to three running ti
 }) => {
   await test.step('sign in and start the trial', async () => {
     await requestSignInCode(page);
-    await page.getByLabel('Six-digit code').fill('123456');
+    await page.getByLabel('Six-digit code').fill(TEST_LOGIN_CODE);
     await page.getByRole('button', { name: 'Start free month' }).click();
   });
 
@@ -36,8 +38,12 @@ test.describe('with an expired entitlement', () => {
   test.use({ subscription: 'expired' });
 
   test('acceptance 8: New session opens the Paywall, and History still opens', async ({
-    samplePage: page,
+    page,
+    openWithRecords,
   }) => {
+    const spot = buildSpot();
+    await openWithRecords({ spot: [spot], session: [buildSession({ spotId: spot.id })] });
+
     await page.getByRole('button', { name: 'New session' }).click();
     await expect(page.getByRole('button', { name: 'Subscribe' })).toBeVisible();
 

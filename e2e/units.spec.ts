@@ -1,21 +1,15 @@
 import { buildRunningSession } from './support/buildRunningSession';
+import { selectPoundsAndOunces } from './support/commonSteps';
 import { expect, test } from './support/fixtures';
 import { openHistory } from './support/historySteps';
-import { pushTestRecords } from './support/pushTestRecords';
 
 test('27 lb 6 oz reads back as typed on a second device', async ({
   page,
-  apiUrl,
-  credentials,
-  openSignedIn,
+  openWithRecords,
   openSecondDevice,
 }) => {
-  await pushTestRecords(apiUrl, credentials, { ...buildRunningSession(), bite: [], catch: [] });
-  await openSignedIn(page);
-  await page.getByRole('button', { name: 'Settings', exact: true }).click();
-  await page.getByRole('button', { name: 'Weight' }).click();
-  await page.getByRole('radio', { name: 'Pounds and ounces' }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await openWithRecords({ ...buildRunningSession(), bite: [], catch: [] });
+  await selectPoundsAndOunces(page);
 
   await page.getByRole('button', { name: 'Open session' }).click();
   await page.getByRole('group', { name: 'Left' }).getByRole('button', { name: 'Catch' }).click();

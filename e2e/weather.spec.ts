@@ -1,12 +1,10 @@
 import type { Page } from '@playwright/test';
-import path from 'node:path';
 import { MINUTE_MS } from '../src/domain/time';
 import { buildRunningSession } from './support/buildRunningSession';
-import { pickPhotos } from './support/catchSteps';
+import { CARP_PHOTO_PATH, pickPhotos } from './support/catchSteps';
+import { endSession } from './support/commonSteps';
 import { expect, test } from './support/fixtures';
-import { pushTestRecords } from './support/pushTestRecords';
 
-const PHOTO_PATH = path.join(__dirname, '../dev/sampleData/pictures/common_carp-dawn-lake.jpg');
 const WEATHER_ROW_PATTERN = /-?\d+° · [NESW]{1,2} \d+ km\/h · \d+ hPa/;
 
 async function enterCommonCarp(page: Page) {
@@ -17,25 +15,24 @@ async function enterCommonCarp(page: Page) {
 
 /** Ends the session, which opens its timeline, and returns the row of the carp. */
 async function openCatchRow(page: Page) {
-  await page.getByRole('button', { name: 'End session' }).click();
-  await page.getByRole('button', { name: 'End and save' }).click();
+  await endSession(page);
   return page.getByRole('button', { name: /Common carp · 12.4 kg Left/ });
 }
 
-test.beforeEach(async ({ apiUrl, credentials }) => {
+test.beforeEach(async ({ openWithRecords }) => {
   const { spot, session, rod: rods } = buildRunningSession();
   const rod = rods.filter(({ name }) => name === 'Left');
-  await pushTestRecords(apiUrl, credentials, { spot, session, rod });
+  await openWithRecords({ spot, session, rod });
 });
 
 test('acceptance 4: a bite and a catch with a photo appear in the timeline with a weather row', async ({
-  signedInPage: page,
+  page,
 }) => {
   await page.getByRole('button', { name: 'Open session' }).click();
 
   await page.getByRole('button', { name: 'Bite on Left' }).click();
   await enterCommonCarp(page);
-  await pickPhotos(page, PHOTO_PATH);
+  await pickPhotos(page, CARP_PHOTO_PATH);
   await page.getByRole('button', { name: 'Save catch' }).click();
 
   const catchRow = await openCatchRow(page);
@@ -44,7 +41,7 @@ test('acceptance 4: a bite and a catch with a photo appear in the timeline with 
 });
 
 test('acceptance 5: weather is pending offline and fills within a minute of going online', async ({
-  signedInPage: page,
+  page,
   context,
 }) => {
   await page.getByRole('button', { name: 'Open session' }).click();
@@ -59,9 +56,7 @@ test('acceptance 5: weather is pending offline and fills within a minute of goin
   await expect(catchRow).toContainText(WEATHER_ROW_PATTERN, { timeout: MINUTE_MS });
 });
 
-test('acceptance 12: the hourly list labels each score by its band', async ({
-  signedInPage: page,
-}) => {
+test('acceptance 12: the hourly list labels each score by its band', async ({ page }) => {
   await page.getByRole('button', { name: '7-day forecast' }).click();
 
   // The dev server's forecast has a storm tomorrow.

@@ -7,6 +7,7 @@ import {
   type PurchaseResult,
 } from '../../src/services/billing';
 import type { SecureStore } from '../../src/services/device';
+import { DEMO_EMAIL } from '../demoEmail';
 import {
   createActiveEntitlement,
   createPresetEntitlement,
@@ -21,8 +22,6 @@ export interface FakeBilling extends Billing {
   setSubscription: (preset: SubscriptionPreset) => Promise<void>;
   setBehaviour: (behaviour: StoreBehaviour) => Promise<void>;
 }
-
-const DEMO_EMAIL = 'demo@bankstick.test';
 
 const PLAN_PRICES: Pick<Plan, 'id' | 'price'>[] = [
   { id: 'monthly', price: 3.99 },

@@ -22,12 +22,12 @@ export function generateWeatherSnapshots(catches: Catch[], random: Random): Weat
   const cloudPct = random.getInteger(10, 90);
   const pressureHpa = random.getInteger(998, 1024);
 
-  return catches.map((fishCatch) => ({
-    id: fishCatch.weatherSnapshotId,
-    sessionId: fishCatch.sessionId,
-    catchId: fishCatch.id,
-    at: fishCatch.at,
-    tempC: Math.round(getTypicalTemperatureC(fishCatch) + temperatureAnomalyC),
+  return catches.map((catchRecord) => ({
+    id: catchRecord.weatherSnapshotId,
+    sessionId: catchRecord.sessionId,
+    catchId: catchRecord.id,
+    at: catchRecord.at,
+    tempC: Math.round(getTypicalTemperatureC(catchRecord) + temperatureAnomalyC),
     windKph: windKph + random.getInteger(-4, 4),
     windDirDeg: windDirDeg + random.getInteger(-20, 20),
     cloudPct: cloudPct + random.getInteger(-10, 10),

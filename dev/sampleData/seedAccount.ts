@@ -1,18 +1,22 @@
 import { readFile } from 'node:fs/promises';
 import { createApiClient, setBearerToken, type ApiClient } from '../../src/api/client';
 import { uploadPhoto } from '../../src/api/photos';
-import { MAX_PUSH_SIZE, pullRecords, pushRecords } from '../../src/api/sync';
+import { pullRecords } from '../../src/api/sync';
 import type { Photo } from '../../src/domain/records';
 import type { Credentials } from '../../src/lib/auth/credentials';
-import { encodeRecord } from '../../src/lib/sync/wireRecords';
 import { choosePicture, getPicturePath } from './catchPictures';
 import type { SampleCatch } from './generateCatch';
 import { generateSampleLog } from './generateSampleLog';
 import type { SampleSession } from './generateSession';
-import { listRecordGroups, type RecordGroup } from './listRecordGroups';
+import { listRecordGroups } from './listRecordGroups';
+import { pushRecordGroups } from './pushRecordGroups';
 
-async function uploadPicture(api: ApiClient, fishCatch: SampleCatch, photo: Photo): Promise<Photo> {
-  const jpeg = await readFile(getPicturePath(choosePicture(fishCatch, photo)));
+async function uploadPicture(
+  api: ApiClient,
+  catchRecord: SampleCatch,
+  photo: Photo,
+): Promise<Photo> {
+  const jpeg = await readFile(getPicturePath(choosePicture(catchRecord, photo)));
   const form = new FormData();
   form.append('photoId', photo.id);
   form.append('photo', new Blob([jpeg], { type: 'image/jpeg' }));
@@ -24,25 +28,12 @@ async function uploadSessionPictures(
   api: ApiClient,
   sampleSession: SampleSession,
 ): Promise<SampleSession> {
-  const uploads = sampleSession.catches.flatMap((fishCatch) =>
+  const uploads = sampleSession.catches.flatMap((catchRecord) =>
     sampleSession.photos
-      .filter((photo) => photo.catchId === fishCatch.id)
-      .map((photo) => uploadPicture(api, fishCatch, photo)),
+      .filter((photo) => photo.catchId === catchRecord.id)
+      .map((photo) => uploadPicture(api, catchRecord, photo)),
   );
   return { ...sampleSession, photos: await Promise.all(uploads) };
-}
-
-async function pushRecordGroups(api: ApiClient, groups: RecordGroup[]): Promise<void> {
-  const firstVersion = { version: 1, updatedAt: Date.now() };
-  const wireRecords = groups.flatMap(({ type, records }) =>
-    records.map((record) => encodeRecord(type, record, firstVersion)),
-  );
-
-  for (let offset = 0; offset < wireRecords.length; offset += MAX_PUSH_SIZE) {
-    const results = await pushRecords(api, wireRecords.slice(offset, offset + MAX_PUSH_SIZE));
-    const failure = results.find(({ status }) => status !== 'accepted');
-    if (failure) throw new Error(`A sample record was not accepted: ${JSON.stringify(failure)}`);
-  }
 }
 
 /** Uploads the default sample log through the API, unless the account already has a record. */

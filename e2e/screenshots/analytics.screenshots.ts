@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { buildLongNameLog } from '../support/buildLongNameLog';
 import { expect, test } from '../support/fixtures';
-import { pushTestRecords } from '../support/pushTestRecords';
 import { saveScreenshot } from '../support/saveScreenshot';
 
 function scrollToHeading(page: Page, name: string): Promise<void> {
@@ -46,14 +45,8 @@ test('the reports of a season', async ({ samplePage: page }) => {
   await saveScreenshot(page, 'analytics-no-match');
 });
 
-test('long names, an empty period and a blank', async ({
-  page,
-  apiUrl,
-  credentials,
-  openSignedIn,
-}) => {
-  await pushTestRecords(apiUrl, credentials, buildLongNameLog());
-  await openSignedIn(page);
+test('long names, an empty period and a blank', async ({ page, openWithRecords }) => {
+  await openWithRecords(buildLongNameLog());
   await page.getByRole('tab', { name: 'Analytics' }).click();
   await scrollToHeading(page, 'Top setups');
   await saveScreenshot(page, 'analytics-long-setups');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { CATCH_PICTURES, getPicturePath } from '../../dev/sampleData/catchPictures';
 import { pickPhotos } from '../support/catchSteps';
+import { selectPoundsAndOunces } from '../support/commonSteps';
 import { findSampleSession } from '../support/findSampleSession';
 import { expect, test } from '../support/fixtures';
 import { saveScreenshot } from '../support/saveScreenshot';
@@ -46,10 +47,7 @@ test('Catch Entry', async ({ samplePage: page }) => {
 });
 
 test('Catch Entry in pounds', async ({ samplePage: page }) => {
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: /^Weight/ }).click();
-  await page.getByRole('radio', { name: 'Pounds and ounces' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await selectPoundsAndOunces(page);
   await openCatchEntry(page);
   await page.getByLabel('Pounds').fill('27');
   await page.getByLabel('Ounces').fill('6');

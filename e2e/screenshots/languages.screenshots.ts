@@ -3,7 +3,6 @@ import { createI18n } from '../../src/i18n/createI18n';
 import { buildRunningSession } from '../support/buildRunningSession';
 import { findSampleSession } from '../support/findSampleSession';
 import { expect, test } from '../support/fixtures';
-import { pushTestRecords } from '../support/pushTestRecords';
 import { saveScreenshot } from '../support/saveScreenshot';
 
 function clickButton(page: Page, name: string): Promise<void> {
@@ -29,9 +28,8 @@ for (const locale of ['de', 'pl'] as const) {
       await captureScreen(page, 'sign-in', t('auth.sendCode'));
     });
 
-    test('a running session', async ({ page, apiUrl, credentials, openSignedIn }) => {
-      await pushTestRecords(apiUrl, credentials, buildRunningSession());
-      await openSignedIn(page);
+    test('a running session', async ({ page, openWithRecords }) => {
+      await openWithRecords(buildRunningSession());
       await expect(page.getByText('Sample weather data')).toBeVisible();
       await captureScreen(page, 'home-active-session', t('setup.actions.cloneLast'));
 

@@ -5,16 +5,14 @@ import { buildRod, buildSession } from '../../test/builders';
 import type { RecordsByType } from '../../test/logFixtures';
 import { buildRunningSession } from '../support/buildRunningSession';
 import { test as baseTest, expect } from '../support/fixtures';
-import { pushTestRecords } from '../support/pushTestRecords';
 import { saveScreenshot } from '../support/saveScreenshot';
 
-const LONG_NAME = 'The far margin under the overhanging willow by the old sluice'.slice(0, 60);
+const LONG_NAME = 'The far margin under the overhanging willow by an old sluice';
 
 const test = baseTest.extend<{ openLiveSession: (records?: RecordsByType) => Promise<void> }>({
-  openLiveSession: ({ page, apiUrl, credentials, openSignedIn }, provide) =>
+  openLiveSession: ({ page, openWithRecords }, provide) =>
     provide(async (records = buildRunningSession()) => {
-      await pushTestRecords(apiUrl, credentials, records);
-      await openSignedIn(page);
+      await openWithRecords(records);
       await page.getByRole('button', { name: 'Open session' }).first().click();
       await expect(page.getByRole('button', { name: 'End session' })).toBeVisible();
     }),

@@ -1,6 +1,7 @@
+import { goBack } from '../support/commonSteps';
 import { expect, test } from '../support/fixtures';
 import { saveScreenshot } from '../support/saveScreenshot';
-import { addSpot, goBack, openMapTab } from '../support/spotSteps';
+import { addSpot, openMapTab } from '../support/spotSteps';
 
 const LONG_NAME = 'The Old Gravel Workings at Lower Slaughter, Syndicate Lake 2';
 

@@ -4,7 +4,6 @@ import { buildLargeSession } from '../support/buildLargeSession';
 import { buildRunningSession } from '../support/buildRunningSession';
 import { findSampleSession } from '../support/findSampleSession';
 import { expect, test } from '../support/fixtures';
-import { pushTestRecords } from '../support/pushTestRecords';
 import { saveScreenshot } from '../support/saveScreenshot';
 
 async function openPhotographedSession(page: Page): Promise<void> {
@@ -53,20 +52,20 @@ test('Session Detail of a blank', async ({ samplePage: page }) => {
   await saveScreenshot(page, 'session-detail-blank');
 });
 
-test('Session Detail while running', async ({ apiUrl, credentials, signedInPage: page }) => {
+test('Session Detail while running', async ({ page, openWithRecords }) => {
   const records = buildRunningSession();
   const casts = records.rod.map(({ id, sessionId }) =>
     buildCast({ rodId: id, sessionId, startedAt: records.session[0].startedAt }),
   );
-  await pushTestRecords(apiUrl, credentials, { ...records, cast: casts });
+  await openWithRecords({ ...records, cast: casts });
   await page.goto(`/session/${records.session[0].id}`);
   await expect(page.getByText('This session is still running.')).toBeVisible();
   await saveScreenshot(page, 'session-detail-running');
 });
 
-test('Session Detail at its limits', async ({ apiUrl, credentials, signedInPage: page }) => {
+test('Session Detail at its limits', async ({ page, openWithRecords }) => {
   const records = buildLargeSession();
-  await pushTestRecords(apiUrl, credentials, records);
+  await openWithRecords(records);
   await page.goto(`/session/${records.session[0].id}`);
   await expect(page.getByText(/rod-hours$/)).toBeVisible();
   await saveScreenshot(page, 'session-detail-large');

@@ -3,7 +3,6 @@ import path from 'node:path';
 import { buildLongNameLog } from '../support/buildLongNameLog';
 import { downloadSharedFile } from '../support/downloadSharedFile';
 import { expect, test } from '../support/fixtures';
-import { pushTestRecords } from '../support/pushTestRecords';
 import { saveScreenshot } from '../support/saveScreenshot';
 
 const IMAGE_DIRECTORY = path.join(__dirname, '../../screenshots/shared');
@@ -40,11 +39,10 @@ test('cards with photos', async ({ samplePage: page }) => {
   await saveScreenshot(page, 'sharing-preview');
 });
 
-test('cards with long names and no photo', async ({ page, apiUrl, credentials, openSignedIn }) => {
+test('cards with long names and no photo', async ({ page, openWithRecords }) => {
   const log = buildLongNameLog();
   const [session, blankSession] = log.session;
-  await pushTestRecords(apiUrl, credentials, log);
-  await openSignedIn(page);
+  await openWithRecords(log);
 
   await page.getByRole('tab', { name: 'Analytics' }).click();
   await saveSharedImage(await openPreviewWithAllOptions(page), 'period-long-names');

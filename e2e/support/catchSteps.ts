@@ -1,4 +1,11 @@
 import { expect, type FileChooser, type Page } from '@playwright/test';
+import { getPicturePath } from '../../dev/sampleData/catchPictures';
+
+export const CARP_PHOTO_PATH = getPicturePath({
+  species: 'common_carp',
+  timeOfDay: 'dawn',
+  background: 'lake',
+});
 
 /** Adds `files` to the open catch form through its Library button. */
 export async function pickPhotos(

@@ -10,6 +10,8 @@ import {
 } from '../../dev/billing/storeAccount';
 import { seedAccount } from '../../dev/sampleData/seedAccount';
 import type { Credentials } from '../../src/lib/auth/credentials';
+import type { RecordsByType } from '../../test/logFixtures';
+import { pushTestRecords } from './pushTestRecords';
 import { waitForSampleSeason } from './waitForSampleSeason';
 
 /** The fake store's state for signed-in pages. Set with `test.use`. */
@@ -28,6 +30,8 @@ interface Fixtures {
   openSignedIn: (page: Page) => Promise<Page>;
   /** `page`, open on Home in an empty account. */
   signedInPage: Page;
+  /** Stores `records` in the account, and opens Home in `page`, which then syncs them. */
+  openWithRecords: (records: RecordsByType) => Promise<void>;
   /** `page`, open on Home after the sample season has synced to it. */
   samplePage: Page;
   /** Opens Home in the same account, in a new context with its own database. */
@@ -90,6 +94,12 @@ export const test = baseTest.extend<Options & Fixtures>({
     }),
 
   signedInPage: async ({ page, openSignedIn }, provide) => provide(await openSignedIn(page)),
+
+  openWithRecords: ({ page, apiUrl, credentials, openSignedIn }, provide) =>
+    provide(async (records) => {
+      await pushTestRecords(apiUrl, credentials, records);
+      await openSignedIn(page);
+    }),
 
   samplePage: async ({ page, apiUrl, credentials, openSignedIn }, provide) => {
     await seedAccount(apiUrl, credentials);

@@ -12,7 +12,3 @@ export async function addSpot(page: Page, name: string, coordinates: string): Pr
   await page.getByRole('button', { name: 'Save spot' }).click();
   await page.getByRole('button', { name: 'Fish here' }).waitFor();
 }
-
-export async function goBack(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Back' }).click();
-}
