@@ -48,7 +48,7 @@ export function createTestServices(apiUrl?: string) {
     maps: createFakeMaps(),
     notifier: createFakeNotifier(),
     photoPicker: createFakePhotoPicker(),
-    billing: createFakeBilling(secureStore, buildEntitlement()),
+    billing: createFakeBilling(secureStore, { initialEntitlement: buildEntitlement() }),
     exactAlarms: UNRESTRICTED_EXACT_ALARMS,
     rodWidgets: createFakeRodWidgets(),
     sharing: createFakeSharing(),

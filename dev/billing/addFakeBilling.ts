@@ -15,7 +15,7 @@ export function addFakeBilling(
   showControls: (controls: BillingControl[]) => void,
 ): Services {
   const { secureStore, deviceStatus, dialogs, reportError } = services;
-  const billing = createFakeBilling(secureStore);
+  const billing = createFakeBilling(secureStore, { languageTag: services.getLanguageTags()[0] });
   const storeEvents = mitt<{ changed: undefined }>();
 
   function createControl(label: string, changeStore: () => Promise<void>): BillingControl {

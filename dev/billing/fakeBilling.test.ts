@@ -23,6 +23,12 @@ it('starts the demo login with an active plan', async () => {
   expect(await billing.getEntitlement()).toMatchObject({ status: 'active' });
 });
 
+it('formats prices for the language tag', async () => {
+  const [monthlyPlan] = await createFakeBilling(secureStore, { languageTag: 'de-DE' }).getPlans();
+
+  expect(monthlyPlan.displayPrice).toBe('3,99\u00A0€');
+});
+
 describe('after a purchase', () => {
   const BUYER_EMAIL = 'buyer@bankstick.test';
 

@@ -23,6 +23,12 @@ export interface FakeBilling extends Billing {
   setBehaviour: (behaviour: StoreBehaviour) => Promise<void>;
 }
 
+interface FakeBillingOptions {
+  initialEntitlement?: Entitlement | null;
+  /** The locale of each `displayPrice`. */
+  languageTag?: string;
+}
+
 const PLAN_PRICES: Pick<Plan, 'id' | 'price'>[] = [
   { id: 'monthly', price: 3.99 },
   { id: 'quarterly', price: 9.99 },
@@ -35,7 +41,7 @@ const PLAN_PRICES: Pick<Plan, 'id' | 'price'>[] = [
  */
 export function createFakeBilling(
   secureStore: SecureStore,
-  initialEntitlement: Entitlement | null = null,
+  { initialEntitlement = null, languageTag = 'en' }: FakeBillingOptions = {},
 ): FakeBilling {
   async function readEmail(): Promise<string> {
     return (await readCredentials(secureStore))?.user.email ?? 'signed-out';
@@ -70,7 +76,7 @@ export function createFakeBilling(
     return PLAN_PRICES.map(({ id, price }) => ({
       id,
       price,
-      displayPrice: `€${price}`,
+      displayPrice: price.toLocaleString(languageTag, { style: 'currency', currency: 'EUR' }),
       currencyCode: 'EUR',
       isTrialEligible: entitlement === null,
     }));
