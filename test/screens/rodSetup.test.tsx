@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
 import { ROD_COLOURS } from '../../src/constants/rodColours';
 import { readSessionDraft, writeSessionDraft } from '../../src/db/sessionDraft';
 import type { SessionDraft } from '../../src/domain/sessionDraft';
@@ -8,6 +9,7 @@ import { buildMarker, buildRodPlan, buildSession, buildSessionDraft, buildSpot }
 import { createTestApp, killApp } from '../createTestApp';
 import { insertRecords } from '../logFixtures';
 import { pressButton, pressButtonsAtOnce, pressRadio, typeText } from '../screenActions';
+import { setSubscription } from '../setSubscription';
 import { insertPastSession } from '../setupFixtures';
 
 const spot = buildSpot();
@@ -102,6 +104,14 @@ describe('the rod editor', () => {
     expect((await readDraft())?.rods).toMatchObject([{ rig: 'Chod' }]);
   });
 
+  it('clears a field when its quick pick is pressed again', async () => {
+    await openRodEditor({ rods: [buildRodPlan({ stickMix: 'Krill' })] });
+
+    await pressRadio('Krill');
+
+    expect(screen.getByLabelText('PVA stick mix')).toHaveDisplayValue('');
+  });
+
   it('disables the colour of another rod', async () => {
     await openRodEditor({
       rods: [buildRodPlan(), buildRodPlan({ name: 'Right', colour: ROD_COLOURS.blue })],
@@ -168,6 +178,30 @@ describe('the rod editor', () => {
     await pressButton('Save');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Margin');
+  });
+});
+
+describe('an expiry while the rod editor is open', () => {
+  async function saveAfterExpiry() {
+    const { context } = await openRodEditor();
+    await typeText('Rig', 'Slip D');
+    await setSubscription(context, 'expired');
+    await pressButton('Save');
+  }
+
+  it('hides the modal, which would cover the Paywall', async () => {
+    await saveAfterExpiry();
+
+    expect(screen).toHavePathname('/paywall');
+    expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false);
+  });
+
+  it('keeps the typed text until the Paywall closes', async () => {
+    await saveAfterExpiry();
+
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Rig')).toHaveDisplayValue('Slip D');
   });
 });
 

@@ -1,10 +1,8 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -19,6 +17,7 @@ import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useSheetMotion } from '../../hooks/useSheetMotion';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ScreenModal } from './ScreenModal';
 
 interface BottomSheetProps {
   title: string;
@@ -33,7 +32,6 @@ interface BottomSheetProps {
 export function BottomSheet({ title, onClose, children, footer }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isScreenFocused = useIsFocused();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { dragGesture, animatedStyle } = useSheetMotion(onClose);
   const safeAreaStyle = {
@@ -42,15 +40,7 @@ export function BottomSheet({ title, onClose, children, footer }: BottomSheetPro
   };
 
   return (
-    <Modal
-      // A modal would also cover a screen that opens later: the Paywall, or Live Session.
-      visible={isScreenFocused}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={() => onClose()}
-    >
+    <ScreenModal transparent animationType="fade" onRequestClose={() => onClose()}>
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable
           aria-hidden
@@ -91,7 +81,7 @@ export function BottomSheet({ title, onClose, children, footer }: BottomSheetPro
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </ScreenModal>
   );
 }
 

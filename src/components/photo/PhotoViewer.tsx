@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import {
   FlatList,
-  Modal,
   StyleSheet,
   useWindowDimensions,
   type NativeScrollEvent,
@@ -13,6 +12,7 @@ import { colors } from '../../constants/theme';
 import type { CatchPhoto } from '../../domain/sessionTimeline';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatCatchTitle } from '../../i18n/formats/catchFormats';
+import { ScreenModal } from '../common/ScreenModal';
 import { PhotoViewerControls } from './PhotoViewerControls';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
@@ -43,13 +43,7 @@ export function PhotoViewer({ photos, initialPhotoId, onClose }: PhotoViewerProp
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={() => onClose()}
-    >
+    <ScreenModal transparent animationType="fade" onRequestClose={() => onClose()}>
       <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.viewer}>
         <FlatList
           ref={listRef}
@@ -81,7 +75,7 @@ export function PhotoViewer({ photos, initialPhotoId, onClose }: PhotoViewerProp
           onClose={onClose}
         />
       </GestureHandlerRootView>
-    </Modal>
+    </ScreenModal>
   );
 }
 

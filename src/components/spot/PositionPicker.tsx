@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 
 import type { Coordinates } from '../../domain/records';
 import { usePosition } from '../../hooks/usePosition';
 import { useSpotSummaries } from '../../hooks/useSpotSummaries';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { ScreenModal } from '../common/ScreenModal';
 import { CrosshairMap } from '../map/CrosshairMap';
 import { SpotPins } from '../map/SpotPins';
 
@@ -28,12 +28,7 @@ export function PositionPicker({
   const [center] = useState(initialCoordinates ?? position);
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <ScreenModal animationType="fade" onRequestClose={onClose}>
       <CrosshairMap
         header={
           <ScreenHeader title={t('map.placeTitle')} navigation="close" onNavigate={onClose} />
@@ -45,6 +40,6 @@ export function PositionPicker({
       >
         <SpotPins spots={spots} />
       </CrosshairMap>
-    </Modal>
+    </ScreenModal>
   );
 }
