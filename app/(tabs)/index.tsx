@@ -17,6 +17,7 @@ import { SessionStartActions } from '../../src/components/setup/SessionStartActi
 import { SyncNotice } from '../../src/components/sync/SyncNotice';
 import { useNewSessionAction } from '../../src/hooks/useNewSessionAction';
 import { useHomeOverview, type HomeOverview } from '../../src/hooks/useSessions';
+import { useSetupSources } from '../../src/hooks/useSetupQueries';
 import { useIsFirstSyncRunning, useSyncRefresh } from '../../src/hooks/useSync';
 
 export default function HomeScreen(): ReactElement {
@@ -55,6 +56,7 @@ function EmptyHome(): ReactElement {
   const { t } = useTranslation();
   const isFirstSyncRunning = useIsFirstSyncRunning();
   const newSessionAction = useNewSessionAction();
+  const { data: sources } = useSetupSources();
 
   return (
     <>
@@ -63,8 +65,14 @@ function EmptyHome(): ReactElement {
       ) : (
         <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
       )}
-      <DraftNotice />
-      <Button icon="add" {...newSessionAction} />
+      {sources?.hasDefaultSetup ? (
+        <SessionStartActions />
+      ) : (
+        <>
+          <DraftNotice />
+          <Button icon="add" {...newSessionAction} />
+        </>
+      )}
       <ForecastStrip />
     </>
   );

@@ -8,6 +8,7 @@ import { HOUR_MS } from '../../src/domain/time';
 import type { AccountContext } from '../../src/lib/account/accountContext';
 import { deleteSession } from '../../src/lib/session/sessionChanges';
 import { updateSettings } from '../../src/lib/settings/updateSettings';
+import { findDefaultSetup, saveDefaultSetup } from '../../src/lib/setup/defaultSetup';
 import { buildCatch, buildRodPlan } from '../builders';
 import { insertCatchWithParents, insertRecords } from '../logFixtures';
 import { dropResponse, interceptNextRequest, sendRequest } from '../sync/interceptRequests';
@@ -57,6 +58,17 @@ it('copies the nested rods of a setup template', async () => {
 });
 
 describe('conflicts', () => {
+  it('keeps the default setup when the settings of another device win', async () => {
+    const { phone, tablet } = await createDevicePair(getServer());
+    await saveDefaultSetup(phone, { rods: [buildRodPlan()], markers: [] });
+    tablet.clock.now += HOUR_MS;
+    await updateSettings(tablet, { unitWeight: 'lb' });
+
+    await syncDevices(tablet, phone);
+
+    expect(await findDefaultSetup(phone.database)).not.toBeNull();
+  });
+
   it('keeps the higher version, although the other edit is later', async () => {
     const { phone, tablet, catchRecord } = await createSharedCatch();
     await saveNote(phone, catchRecord, 'version 2');

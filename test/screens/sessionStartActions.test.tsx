@@ -100,6 +100,15 @@ describe('Use default', () => {
     expect(screen.getByRole('button', { name: /Margin/ })).toBeOnTheScreen();
   });
 
+  it('is offered before the first session', async () => {
+    const { context, launchApp } = await createTestApp();
+    await saveDefaultSetup(context, { rods: [buildRodPlan()], markers: [] });
+
+    await launchApp();
+
+    expect(screen.getByRole('button', { name: 'Use default' })).toBeOnTheScreen();
+  });
+
   it('explains how to save a default when there is none', async () => {
     const { services, launchApp } = await createAppWithPastSession();
     await launchApp();

@@ -6,9 +6,15 @@ import type { AccountContext } from '../account/accountContext';
 import { assertFullAccess } from '../log/accessChecks';
 import { writeLog } from '../log/writeLog';
 
+/**
+ * The same on every device, so that the template is still found after a sync conflict has replaced
+ * the settings with ones that have no `defaultSetupId`.
+ */
+const DEFAULT_SETUP_ID = '00000000-0000-4000-8000-000000000002';
+
 export async function findDefaultSetup(executor: SqlExecutor): Promise<SetupTemplate | null> {
   const { defaultSetupId } = await getSettings(executor);
-  return defaultSetupId === null ? null : findRecord(executor, 'setupTemplate', defaultSetupId);
+  return findRecord(executor, 'setupTemplate', defaultSetupId ?? DEFAULT_SETUP_ID);
 }
 
 /** Overwrites the account's default template, or creates it. */
@@ -19,7 +25,7 @@ export function saveDefaultSetup(
   return writeLog(context, async (writer) => {
     await assertFullAccess(writer.transaction);
     const settings = await getSettings(writer.transaction);
-    const id = settings.defaultSetupId ?? writer.createId();
+    const id = settings.defaultSetupId ?? DEFAULT_SETUP_ID;
     const name = context.i18n.t('setup.rods.defaultSetupName');
     await writer.saveRecords('setupTemplate', [{ id, name, rods, markers }]);
     if (settings.defaultSetupId === null) {
