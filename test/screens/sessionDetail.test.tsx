@@ -26,6 +26,15 @@ describe('the summary', () => {
     expect(screen.getByLabelText('23.9 kg total')).toBeOnTheScreen();
   });
 
+  it('shows the best weight unrounded', async () => {
+    const { context, rodId, openSession } = await createEndedSessionApp();
+    await insertCatch(context, { rodId, weightKg: 15.25 });
+
+    await openSession();
+
+    expect(screen.getByLabelText('15.25 kg best')).toBeOnTheScreen();
+  });
+
   it('lists each setup that a rod was cast with', async () => {
     await openSessionWithBite();
 

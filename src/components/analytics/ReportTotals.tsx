@@ -9,14 +9,17 @@ import { StatRow } from '../common/StatRow';
 export function ReportTotals({ totals }: { totals: Totals }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { formatPercent, formatWeightFigure, weightUnitLabel } = formatter;
+  const { formatPercent, formatTotalWeightFigure, weightUnitLabel } = formatter;
   const { sessionCount, catchCount, totalWeightKg } = totals;
   const landing = summarizeLanding(totals);
 
   const stats = [
     formatCountStat('sessions', sessionCount, formatter),
     formatCountStat('fish', catchCount, formatter),
-    { value: catchCount > 0 ? formatWeightFigure(totalWeightKg) : '–', label: weightUnitLabel },
+    {
+      value: catchCount > 0 ? formatTotalWeightFigure(totalWeightKg) : '–',
+      label: weightUnitLabel,
+    },
     {
       value: landing ? formatPercent(landing.landingRate) : '–',
       label: t('analytics.totals.landed'),

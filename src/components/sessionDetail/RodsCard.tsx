@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { listRodActivities, sumCastDurations } from '../../domain/rodActivity';
 import type { SessionDetail } from '../../domain/sessionDetail';
-import { HOUR_MS } from '../../domain/time';
+import { DAY_MS, HOUR_MS } from '../../domain/time';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSessionTimeFormats } from '../../hooks/useSessionTimeFormats';
 import { AppText } from '../common/AppText';
@@ -18,13 +18,15 @@ export function RodsCard({ detail }: { detail: SessionDetail }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { session, casts, loadedAt } = detail;
-  const { formatLocalTime } = useSessionTimeFormats(session);
+  const { formatLocalDayTime, formatLocalTime } = useSessionTimeFormats(session);
   const [openRodId, setOpenRodId] = useState<string | null>(null);
 
   const activities = listRodActivities(detail);
   const openActivity = activities.find(({ rod }) => rod.id === openRodId);
   const sessionSpan = { startAt: session.startedAt, endAt: session.endedAt ?? loadedAt };
   const rodHours = Number((sumCastDurations(casts) / HOUR_MS).toFixed(1));
+  const isMultiDay = sessionSpan.endAt - sessionSpan.startAt >= DAY_MS;
+  const formatAxisTime = isMultiDay ? formatLocalDayTime : formatLocalTime;
 
   return (
     <Card style={styles.card}>
@@ -44,8 +46,8 @@ export function RodsCard({ detail }: { detail: SessionDetail }): ReactElement {
         />
       ))}
       <View aria-hidden style={styles.axis}>
-        <AppText variant="axis">{formatLocalTime(sessionSpan.startAt)}</AppText>
-        <AppText variant="axis">{formatLocalTime(sessionSpan.endAt)}</AppText>
+        <AppText variant="axis">{formatAxisTime(sessionSpan.startAt)}</AppText>
+        <AppText variant="axis">{formatAxisTime(sessionSpan.endAt)}</AppText>
       </View>
       {openActivity && <RodCastsSheet activity={openActivity} onClose={() => setOpenRodId(null)} />}
     </Card>

@@ -9,11 +9,11 @@ import { StatRow } from '../common/StatRow';
 export function SessionTotals({ detail }: { detail: SessionDetail }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { formatWeightFigure, weightUnitLabel } = formatter;
+  const { formatTotalWeightFigure, formatWeightFigure, weightUnitLabel } = formatter;
   const { biteCount, catchCount, totalWeightKg, bestWeightKg } = detail.summary;
 
-  const createWeightStat = (name: 'total' | 'best', weightKg: number): Stat => ({
-    value: formatWeightFigure(weightKg),
+  const createWeightStat = (name: 'total' | 'best', value: string): Stat => ({
+    value,
     label: t(`sessionDetail.totals.${name}`, { unit: weightUnitLabel }),
   });
   const durationStat = formatDurationStat(detail, formatter);
@@ -25,8 +25,8 @@ export function SessionTotals({ detail }: { detail: SessionDetail }): ReactEleme
       ? [fishStat, biteStat, formatCountStat('casts', detail.casts.length, formatter), durationStat]
       : [
           fishStat,
-          createWeightStat('total', totalWeightKg),
-          createWeightStat('best', bestWeightKg),
+          createWeightStat('total', formatTotalWeightFigure(totalWeightKg)),
+          createWeightStat('best', formatWeightFigure(bestWeightKg)),
           biteStat,
         ];
   return <StatRow stats={stats} />;

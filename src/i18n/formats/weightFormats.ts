@@ -8,9 +8,11 @@ export interface WeightFormats {
   formatWeight: (weightKg: number) => string;
   /** A sum, to 100 g or the ounce: "48.6 kg", "107 lb 2 oz". */
   formatTotalWeight: (weightKg: number) => string;
-  /** A short figure without its unit: "48.6", "27-06". */
+  /** One fish, without its unit: "12.45", "27-06". */
   formatWeightFigure: (weightKg: number) => string;
-  /** The unit of `formatWeightFigure`. */
+  /** A sum, without its unit: "48.6", "107-02". */
+  formatTotalWeightFigure: (weightKg: number) => string;
+  /** The unit of both figures. */
   weightUnitLabel: string;
 }
 
@@ -34,6 +36,10 @@ export function createWeightFormats(
   }
 
   function formatKgFigure(weightKg: number): string {
+    return formatNumber(weightKg, 3, 1);
+  }
+
+  function formatTotalKgFigure(weightKg: number): string {
     return formatNumber(weightKg, weightKg < 1 ? 2 : 1, 1);
   }
 
@@ -42,13 +48,16 @@ export function createWeightFormats(
       formatWeight: formatPoundsOunces,
       formatTotalWeight: formatPoundsOunces,
       formatWeightFigure: formatPoundsOuncesFigure,
+      formatTotalWeightFigure: formatPoundsOuncesFigure,
       weightUnitLabel,
     };
   }
   return {
-    formatWeight: (weightKg) => t('formats.kilograms', { value: formatNumber(weightKg, 3, 1) }),
-    formatTotalWeight: (weightKg) => t('formats.kilograms', { value: formatKgFigure(weightKg) }),
+    formatWeight: (weightKg) => t('formats.kilograms', { value: formatKgFigure(weightKg) }),
+    formatTotalWeight: (weightKg) =>
+      t('formats.kilograms', { value: formatTotalKgFigure(weightKg) }),
     formatWeightFigure: formatKgFigure,
+    formatTotalWeightFigure: formatTotalKgFigure,
     weightUnitLabel,
   };
 }
