@@ -1,6 +1,6 @@
 import { SPECIES_KEYS, type SpeciesKey } from '../constants/species';
 import type { FishingType } from './records';
-import { createGroupingKey, normalizeWhitespace } from './text';
+import { createGroupingKey, normalizeText } from './text';
 
 export interface SpeciesOption {
   /** What a catch stores: a species key, or free text. */
@@ -56,7 +56,7 @@ export function searchSpecies(options: readonly SpeciesOption[], text: string): 
 export function resolveSpecies(options: readonly SpeciesOption[], text: string): string {
   const searchKey = createSearchKey(text);
   const namedOption = options.find(({ label }) => createSearchKey(label) === searchKey);
-  return namedOption?.value ?? normalizeWhitespace(text);
+  return namedOption?.value ?? normalizeText(text);
 }
 
 /** Drops case, spacing and diacritics. Unicode has no decomposition for the Polish ł. */

@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { isInRange, MAX_NAME_LENGTH, type NumberRange } from '../domain/limits';
-import { normalizeWhitespace } from '../domain/text';
+import { normalizeText } from '../domain/text';
 import { parseDecimal } from '../domain/units';
 
 export function createTextSchema(t: TFunction, maxLength: number): z.ZodString {
   return z
     .string()
-    .overwrite(normalizeWhitespace)
+    .overwrite(normalizeText)
     .max(maxLength, t('setup.validation.tooLong', { maxLength }));
 }
 

@@ -1,4 +1,5 @@
 import { act, screen } from 'expo-router/testing-library';
+import { ROD_COLOURS } from '../../src/constants/rodColours';
 import { listSessionCasts } from '../../src/db/tables/casts';
 import { writeSessionDraft } from '../../src/db/sessionDraft';
 import { MINUTE_MS } from '../../src/domain/time';
@@ -136,6 +137,20 @@ describe('when a timer expires', () => {
     await advanceTime(2 * MINUTE_MS);
 
     expect(playAlarmSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('recasts one of two expired rods for a double tap on the banner', async () => {
+    const { context, services, launchApp } = await createTestApp();
+    services.notifier.permission.status = 'denied';
+    const rods = [buildRodPlan(), buildRodPlan({ name: 'Right', colour: ROD_COLOURS.blue })];
+    await startTestSession(context, { rods });
+    jest.setSystemTime(NOW + 30 * MINUTE_MS);
+    await launchApp();
+
+    await pressButton('Recast');
+    await pressButton('Recast');
+
+    expect(screen.getByText('Right: time’s up')).toBeOnTheScreen();
   });
 
   it('leaves the sound to the notification if that is permitted', async () => {
