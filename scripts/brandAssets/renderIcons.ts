@@ -1,7 +1,7 @@
 import path from 'node:path';
 import sharp from 'sharp';
 
-interface MarkColours {
+interface MarkColors {
   bar: string;
   bobbins: [string, string, string];
 }
@@ -11,12 +11,12 @@ interface IconSpecification {
   sizePx: number;
   /** The mark's width as a fraction of the image's width. */
   markScale: number;
-  markColours: MarkColours;
+  markColors: MarkColors;
   hasBackground?: boolean;
 }
 
-const BRAND_COLOURS: MarkColours = { bar: '#DCCBA0', bobbins: ['#FF7366', '#5FD38D', '#66A3FF'] };
-const WHITE: MarkColours = { bar: '#FFFFFF', bobbins: ['#FFFFFF', '#FFFFFF', '#FFFFFF'] };
+const BRAND_COLORS: MarkColors = { bar: '#DCCBA0', bobbins: ['#FF7366', '#5FD38D', '#66A3FF'] };
+const WHITE: MarkColors = { bar: '#FFFFFF', bobbins: ['#FFFFFF', '#FFFFFF', '#FFFFFF'] };
 
 // Android masks an adaptive icon to as little as its central circle, 61% of the image wide.
 const ADAPTIVE_MARK_SCALE = 0.42;
@@ -26,27 +26,27 @@ const ICONS: IconSpecification[] = [
     fileName: 'icon.png',
     sizePx: 1024,
     markScale: 0.62,
-    markColours: BRAND_COLOURS,
+    markColors: BRAND_COLORS,
     hasBackground: true,
   },
   {
     fileName: 'adaptive-icon.png',
     sizePx: 1024,
     markScale: ADAPTIVE_MARK_SCALE,
-    markColours: BRAND_COLOURS,
+    markColors: BRAND_COLORS,
   },
   {
     fileName: 'monochrome-icon.png',
     sizePx: 1024,
     markScale: ADAPTIVE_MARK_SCALE,
-    markColours: WHITE,
+    markColors: WHITE,
   },
-  { fileName: 'splash-icon.png', sizePx: 1024, markScale: 0.62, markColours: BRAND_COLOURS },
-  { fileName: 'notification-icon.png', sizePx: 96, markScale: 0.88, markColours: WHITE },
+  { fileName: 'splash-icon.png', sizePx: 1024, markScale: 0.62, markColors: BRAND_COLORS },
+  { fileName: 'notification-icon.png', sizePx: 96, markScale: 0.88, markColors: WHITE },
 ];
 
 /** Draws three bobbins hanging from a bar, 100 units wide and centred on the origin. */
-function drawMark({ bar, bobbins }: MarkColours): string {
+function drawMark({ bar, bobbins }: MarkColors): string {
   return `
     <path d="M-30 -42V0M0 -42V-22M30 -42V10" stroke="${bar}" stroke-width="3.8"/>
     <rect x="-50" y="-46" width="100" height="8" rx="4" fill="${bar}"/>
@@ -71,10 +71,10 @@ function drawBackground(): string {
     <g fill="none" stroke="#7C989B">${contours.join('')}</g>`;
 }
 
-function drawIcon({ sizePx, markScale, markColours, hasBackground }: IconSpecification): string {
+function drawIcon({ sizePx, markScale, markColors, hasBackground }: IconSpecification): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}" viewBox="0 0 100 100">
     ${hasBackground ? drawBackground() : ''}
-    <g transform="translate(50 50) scale(${markScale})">${drawMark(markColours)}</g>
+    <g transform="translate(50 50) scale(${markScale})">${drawMark(markColors)}</g>
   </svg>`;
 }
 

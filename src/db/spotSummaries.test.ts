@@ -48,7 +48,7 @@ it('takes the last visit from the latest session at the spot', async () => {
   expect(await listSpotsWithLastVisit(context.database)).toEqual([{ ...spot, lastFishedAt: 2000 }]);
 });
 
-it('lists no last visit for a deleted spot', async () => {
+it('leaves a deleted spot out of the last visits', async () => {
   const context = await createTestContext();
   await insertRecords(context, { spot: [buildSpot({ deleted: true })] });
 

@@ -77,7 +77,7 @@ it.each([
   ['lb', 0.5, 'pounds'],
   ['lb', 0.2, 'ounces'],
 ] as const)(
-  'in %s, after a last weight of %s kg, focuses %s',
+  'maps the unit %s and a last weight of %s kg to the initial part %s',
   (unit, lastWeightKg, expectedPart) => {
     expect(getInitialWeightPart(unit, lastWeightKg)).toBe(expectedPart);
   },

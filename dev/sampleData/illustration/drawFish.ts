@@ -50,12 +50,12 @@ function drawShading(): string {
     </g>`;
 }
 
-function drawMouth({ hasBarbels, bodyColours }: FishDesign): string {
+function drawMouth({ hasBarbels, bodyColors }: FishDesign): string {
   const barbels =
     '<path d="M-370 36Q-358 58-368 80Q-366 58-377 40ZM-388 24Q-380 38-386 50Q-386 38-393 28Z"/>';
   return `
     <ellipse cx="-368" cy="-10" rx="5" ry="3.5" fill="#140E06A0"/>
-    <linearGradient id="lips" x2="0" y2="1">${drawGradientStops(bodyColours.slice(2))}</linearGradient>
+    <linearGradient id="lips" x2="0" y2="1">${drawGradientStops(bodyColors.slice(2))}</linearGradient>
     <g fill="url(#lips)" stroke="#3A241080" stroke-width="1.5" transform="translate(-79 6) scale(.8)">
       <path d="M-402 30Q-408 42-394 46Q-378 50-368 40Z"/>
       <path d="M-400 10Q-414 20-405 31Q-386 32-370 42Q-362 38-370 30Q-384 16-400 10Z"/>
@@ -63,9 +63,9 @@ function drawMouth({ hasBarbels, bodyColours }: FishDesign): string {
     </g>`;
 }
 
-function drawEye({ irisColour, eyeRadius }: FishDesign): string {
+function drawEye({ irisColor, eyeRadius }: FishDesign): string {
   return `
-    <radialGradient id="iris">${drawGradientStops([irisColour, irisColour, irisColour, '#3A240C'])}</radialGradient>
+    <radialGradient id="iris">${drawGradientStops([irisColor, irisColor, irisColor, '#3A240C'])}</radialGradient>
     <g transform="translate(-326 -14) scale(${eyeRadius})">
       <circle r="1.3" fill="#140E0650" stroke="#FFF0C830" stroke-width=".1"/>
       <circle r="1" fill="url(#iris)"/>
@@ -77,10 +77,10 @@ function drawEye({ irisColour, eyeRadius }: FishDesign): string {
 export function drawFish(design: FishDesign, random: Random): string {
   return `
     <linearGradient id="body" gradientUnits="userSpaceOnUse" x1="0" x2="0" y1="-150" y2="140">
-      ${drawGradientStops(design.bodyColours)}
+      ${drawGradientStops(design.bodyColors)}
     </linearGradient>
-    <linearGradient id="upperFin" y2="1">${drawGradientStops(design.upperFinColours)}</linearGradient>
-    <linearGradient id="lowerFin" y2="1">${drawGradientStops(design.lowerFinColours)}</linearGradient>
+    <linearGradient id="upperFin" y2="1">${drawGradientStops(design.upperFinColors)}</linearGradient>
+    <linearGradient id="lowerFin" y2="1">${drawGradientStops(design.lowerFinColors)}</linearGradient>
     <clipPath id="bodyOutline"><path d="${BODY_OUTLINE}"/></clipPath>
     <g transform="scale(1 ${design.depthRatio})">
       ${drawFin('dorsal', design.dorsalFin, 'upperFin')}

@@ -8,8 +8,8 @@ import {
   PICTURE_WIDTH,
 } from './svg';
 
-const GRASS_COLOURS = ['#24401C', '#325426', '#456A2E', '#5E8038', '#87984A'];
-const LEAF_COLOURS = ['#B8862E', '#96562A', '#C4A646'];
+const GRASS_COLORS = ['#24401C', '#325426', '#456A2E', '#5E8038', '#87984A'];
+const LEAF_COLORS = ['#B8862E', '#96562A', '#C4A646'];
 const MAT_SHAPE = 'x="-530" y="-310" width="1060" height="640" rx="130"';
 
 function getRandomPoint(random: Random): string {
@@ -17,29 +17,29 @@ function getRandomPoint(random: Random): string {
 }
 
 function drawGrass(random: Random): string {
-  const layers = GRASS_COLOURS.map((colour) => {
+  const layers = GRASS_COLORS.map((color) => {
     const blades = drawRepeatedly(800, () => {
       const lean = random.getInteger(-30, 30);
       const height = random.getInteger(30, 70);
       return `M${getRandomPoint(random)}q0 ${-height / 2} ${lean} ${-height}q${4 - lean} ${height / 2} ${5 - lean} ${height}Z`;
     });
-    return `<path d="${blades}" fill="${colour}"/>`;
+    return `<path d="${blades}" fill="${color}"/>`;
   });
   const leaves = drawRepeatedly(
     30,
-    () => `<path d="M0 0Q30 -20 76 0Q30 20 0 0H66" fill="${random.pickItem(LEAF_COLOURS)}" stroke="#3A241080"
+    () => `<path d="M0 0Q30 -20 76 0Q30 20 0 0H66" fill="${random.pickItem(LEAF_COLORS)}" stroke="#3A241080"
       transform="translate(${getRandomPoint(random)}) rotate(${random.getInteger(0, 359)})"/>`,
   );
   return fillPicture('#16260F') + layers.join('') + leaves;
 }
 
-function drawDroplets({ sourceColour }: Lighting, random: Random): string {
+function drawDroplets({ sourceColor }: Lighting, random: Random): string {
   return drawRepeatedly(
     90,
     () => `
       <g transform="translate(${random.getInteger(-460, 460)} ${random.getInteger(-250, 270)}) scale(${random.getFloat(1.3, 2.8) ** 2})">
-        <ellipse rx="1.1" ry=".9" fill="#00000038" stroke="${sourceColour}28" stroke-width=".2"/>
-        <circle cx="-.35" cy="-.3" r=".25" fill="${sourceColour}B0"/>
+        <ellipse rx="1.1" ry=".9" fill="#00000038" stroke="${sourceColor}28" stroke-width=".2"/>
+        <circle cx="-.35" cy="-.3" r=".25" fill="${sourceColor}B0"/>
       </g>`,
   );
 }

@@ -10,11 +10,11 @@ export interface FishDesign {
   /** The body's depth relative to a common carp's. */
   depthRatio: number;
   /** From the back to the belly. */
-  bodyColours: string[];
+  bodyColors: string[];
   /** From the leading edge to the trailing edge. */
-  upperFinColours: string[];
-  lowerFinColours: string[];
-  irisColour: string;
+  upperFinColors: string[];
+  lowerFinColors: string[];
+  irisColor: string;
   eyeRadius: number;
   hasBarbels: boolean;
   /** Null draws a mirror carp's scattered scales. */
@@ -48,10 +48,10 @@ const FORKED_TAIL_FIN: Fin = {
 
 const COMMON_CARP: FishDesign = {
   depthRatio: 1,
-  bodyColours: ['#241F12', '#66481C', '#B98632', '#E2B252', '#F0D9A0'],
-  upperFinColours: ['#3A3222', '#5C4830', '#A0623A'],
-  lowerFinColours: ['#B08040', '#A85A2C', '#6E3E28'],
-  irisColour: '#D9B45C',
+  bodyColors: ['#241F12', '#66481C', '#B98632', '#E2B252', '#F0D9A0'],
+  upperFinColors: ['#3A3222', '#5C4830', '#A0623A'],
+  lowerFinColors: ['#B08040', '#A85A2C', '#6E3E28'],
+  irisColor: '#D9B45C',
   eyeRadius: 15,
   hasBarbels: true,
   scaleGrid: { rowCount: 12, opacity: 1 },
@@ -73,16 +73,16 @@ export const FISH_DESIGNS = {
   mirror_carp: {
     ...COMMON_CARP,
     depthRatio: 1.14,
-    bodyColours: ['#1C2022', '#46423A', '#8C6A3E', '#D39A48', '#F0D49A'],
-    upperFinColours: ['#2C2E2C', '#4E463C', '#9A5E40'],
+    bodyColors: ['#1C2022', '#46423A', '#8C6A3E', '#D39A48', '#F0D49A'],
+    upperFinColors: ['#2C2E2C', '#4E463C', '#9A5E40'],
     scaleGrid: null,
   },
   tench: {
     depthRatio: 0.86,
-    bodyColours: ['#141F10', '#364A1A', '#66782A', '#A9A43A', '#E6C866'],
-    upperFinColours: ['#232E18', '#343C24', '#4C4A34'],
-    lowerFinColours: ['#6C7030', '#454628', '#33321F'],
-    irisColour: '#E2481E',
+    bodyColors: ['#141F10', '#364A1A', '#66782A', '#A9A43A', '#E6C866'],
+    upperFinColors: ['#232E18', '#343C24', '#4C4A34'],
+    lowerFinColors: ['#6C7030', '#454628', '#33321F'],
+    irisColor: '#E2481E',
     eyeRadius: 12,
     hasBarbels: false,
     scaleGrid: { rowCount: 30, opacity: 0.45 },
@@ -99,10 +99,10 @@ export const FISH_DESIGNS = {
   },
   bream: {
     depthRatio: 1.2,
-    bodyColours: ['#26261F', '#5E553C', '#9E8C60', '#C9B88C', '#E8E0C6'],
-    upperFinColours: ['#2E302E', '#4A4A46', '#66625A'],
-    lowerFinColours: ['#8A826C', '#5A5850', '#3A3A38'],
-    irisColour: '#E0D6A8',
+    bodyColors: ['#26261F', '#5E553C', '#9E8C60', '#C9B88C', '#E8E0C6'],
+    upperFinColors: ['#2E302E', '#4A4A46', '#66625A'],
+    lowerFinColors: ['#8A826C', '#5A5850', '#3A3A38'],
+    irisColor: '#E0D6A8',
     eyeRadius: 18,
     hasBarbels: false,
     scaleGrid: { rowCount: 20, opacity: 0.65 },
@@ -115,10 +115,10 @@ export const FISH_DESIGNS = {
   },
   roach: {
     depthRatio: 0.88,
-    bodyColours: ['#1A2E30', '#4C6E74', '#A8BDBE', '#DDE3DC', '#F6F2E6'],
-    upperFinColours: ['#3E4442', '#6E4A3C', '#B0523A'],
-    lowerFinColours: ['#E8B080', '#E4602E', '#C23420'],
-    irisColour: '#E8602A',
+    bodyColors: ['#1A2E30', '#4C6E74', '#A8BDBE', '#DDE3DC', '#F6F2E6'],
+    upperFinColors: ['#3E4442', '#6E4A3C', '#B0523A'],
+    lowerFinColors: ['#E8B080', '#E4602E', '#C23420'],
+    irisColor: '#E8602A',
     eyeRadius: 20,
     hasBarbels: false,
     scaleGrid: { rowCount: 14, opacity: 0.6 },

@@ -18,7 +18,7 @@ function drawCatchPicture(
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${PICTURE_WIDTH}" height="${PICTURE_HEIGHT}">
     <filter id="softBlur" x="-30%" y="-30%" width="160%" height="160%"><feGaussianBlur stdDeviation="5"/></filter>
     <filter id="wideBlur" x="-30%" y="-30%" width="160%" height="160%"><feGaussianBlur stdDeviation="16"/></filter>
-    <radialGradient id="vignette" r=".72">${drawGradientStops(lighting.vignetteColours)}</radialGradient>
+    <radialGradient id="vignette" r=".72">${drawGradientStops(lighting.vignetteColors)}</radialGradient>
     ${drawBackground(lighting, random)}
     <g transform="translate(600 456) scale(${random.pickItem([1, -1])} 1) rotate(${random.getFloat(-3, 8)}) translate(-20)">
       ${drawFish(FISH_DESIGNS[species], random)}

@@ -6,11 +6,9 @@ export function drawRepeatedly(count: number, drawItem: (index: number) => strin
 }
 
 /** Spaces `colours` evenly along a gradient. */
-export function drawGradientStops(colours: readonly string[]): string {
-  return colours
-    .map(
-      (colour, index) => `<stop offset="${index / (colours.length - 1)}" stop-color="${colour}"/>`,
-    )
+export function drawGradientStops(colors: readonly string[]): string {
+  return colors
+    .map((color, index) => `<stop offset="${index / (colors.length - 1)}" stop-color="${color}"/>`)
     .join('');
 }
 

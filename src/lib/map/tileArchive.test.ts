@@ -16,7 +16,7 @@ const archive: TileArchive = {
   readText: async (path) => (path in files ? strFromU8(files[path]) : null),
 };
 
-async function readColourAt(coordinates: Coordinates): Promise<string> {
+async function readColorAt(coordinates: Coordinates): Promise<string> {
   const zoom = getMaxTileZoom(coordinates);
   const { x, y } = projectCoordinates(coordinates, zoom);
   const pixel = await sharp(files[getImagePath(getTileAt(coordinates, zoom))])
@@ -42,11 +42,11 @@ it('is at most 12 MB', () => {
 });
 
 it('has water in Lake Balaton', async () => {
-  expect(await readColourAt({ lat: 46.83, lon: 17.7 })).toBe(TILE_COLORS.water);
+  expect(await readColorAt({ lat: 46.83, lon: 17.7 })).toBe(TILE_COLORS.water);
 });
 
 it('has land beside Lake Balaton', async () => {
-  expect(await readColourAt({ lat: 46.68, lon: 17.85 })).toBe(TILE_COLORS.land);
+  expect(await readColorAt({ lat: 46.68, lon: 17.85 })).toBe(TILE_COLORS.land);
 });
 
 it('has every tile of the world at zoom 6', () => {

@@ -58,7 +58,7 @@ export const LOG_ACTIONS = {
 
   async editCatch(context) {
     const catchRecord = await pickRecord(context, 'catch');
-    const initialInput = buildCatchInput(catchRecord, []);
+    const initialInput = convertToCatchInput(catchRecord, []);
     const input = { ...initialInput, weightKg: context.random.getInteger(1, 30) };
     await updateCatch(context, { catchId: catchRecord.id, initialInput, input });
   },
@@ -135,7 +135,7 @@ async function pickRunningRod(context: ActionContext) {
   return pickItem(context, await listSessionRods(context.database, session.id));
 }
 
-function buildCatchInput(catchRecord: Catch, photoIds: string[]) {
+function convertToCatchInput(catchRecord: Catch, photoIds: string[]) {
   const { rodId, at, biteId, species, weightKg, lengthCm, note } = catchRecord;
   return { rodId, at, biteId, species, weightKg, lengthCm, note, photoIds };
 }
@@ -148,7 +148,7 @@ function replacePhotos(
 ) {
   return updateCatch(context, {
     catchId: catchRecord.id,
-    initialInput: buildCatchInput(catchRecord, removedIds),
-    input: buildCatchInput(catchRecord, addedIds),
+    initialInput: convertToCatchInput(catchRecord, removedIds),
+    input: convertToCatchInput(catchRecord, addedIds),
   });
 }
