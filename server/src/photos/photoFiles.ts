@@ -1,4 +1,4 @@
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import { ApiError } from '../http/apiError.js';
@@ -28,8 +28,22 @@ export async function writePhotoFile(
     await mkdir(dirname(filePath), { recursive: true });
     await writeFile(temporaryPath, content, { flush: true });
     await rename(temporaryPath, filePath);
+    await flushDirectory(dirname(filePath));
   } catch (cause) {
     throw new ApiError('storage_unavailable', 'The photo directory is not writable', { cause });
+  }
+}
+
+/** Makes a rename in the directory survive a power failure. Windows cannot flush a directory. */
+async function flushDirectory(directoryPath: string): Promise<void> {
+  if (process.platform === 'win32') {
+    return;
+  }
+  const directory = await open(directoryPath);
+  try {
+    await directory.sync();
+  } finally {
+    await directory.close();
   }
 }
 
