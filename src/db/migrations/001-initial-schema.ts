@@ -32,6 +32,7 @@ const SYNCED_TABLES = `
   CREATE INDEX sessions_by_spot ON sessions (spot_id, started_at, id);
   CREATE INDEX sessions_by_duration ON sessions (ended_at - started_at);
   CREATE INDEX running_sessions ON sessions (started_at, id) WHERE state = 'running';
+  CREATE INDEX ended_sessions ON sessions (started_at, id) WHERE state = 'ended';
 
   CREATE TABLE rods (
     id TEXT PRIMARY KEY,
