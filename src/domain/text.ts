@@ -1,10 +1,9 @@
-const UNPAIRED_SURROGATE_PATTERN = /^[\ud800-\udfff]$/;
+/** Group 1 is a valid surrogate pair. Any other match is a NUL or an unpaired surrogate. */
+const SURROGATE_OR_NUL_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 
 /** Pasted text can hold a NUL or an unpaired surrogate, and the server rejects both. */
 export function removeInvalidCharacters(text: string): string {
-  return Array.from(text)
-    .filter((character) => character !== '\0' && !UNPAIRED_SURROGATE_PATTERN.test(character))
-    .join('');
+  return text.replace(SURROGATE_OR_NUL_PATTERN, '$1');
 }
 
 /** Removes invalid characters, trims `text` and collapses each run of whitespace to one space. */

@@ -7,7 +7,7 @@ import type { SharedCsvFile } from '../../services/sharing';
 import type { CsvTable } from './csvTable';
 import { BYTE_ORDER_MARK, formatCsvLines } from './csvText';
 
-const SESSIONS_PER_BATCH = 200;
+const SESSIONS_PER_BATCH = 100;
 
 /** Returns null if `table` has no rows. */
 export async function createCsvFile<Row>(
