@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { saveScreenshot } from '../support/saveScreenshot';
+import { addSpot, openMapTab } from '../support/spotSteps';
 
 const LONG_NAME = 'Far margin under the big willow, left of the old boathouse 2';
 
@@ -65,4 +66,19 @@ test('the editors', async ({ samplePage: page }) => {
 
   await page.getByRole('button', { name: 'Discard this setup' }).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'setup-markers');
+});
+
+test('a draft whose spot has been deleted', async ({ signedInPage: page }) => {
+  await openMapTab(page);
+  await addSpot(page, 'North Bank', '51.7094, -1.6812');
+  await pressButton(page, 'Fish here');
+  await pressButton(page, 'Set up rods');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Delete spot');
+  await pressButton(page, 'Delete');
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('This spot has been deleted')).toBeVisible();
+  await saveScreenshot(page, 'setup-spot-deleted');
 });
