@@ -4,24 +4,31 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import { ApiError } from '../http/apiError.js';
 
-/** The number of code requests allowed in one hour. */
+/** The number of code requests allowed in a day for an address, and in an hour for an IP. */
 export interface CodeRateLimits {
   perEmail: number;
   perIpAddress: number;
 }
 
-export const DEFAULT_CODE_RATE_LIMITS: CodeRateLimits = { perEmail: 6, perIpAddress: 60 };
+export const DEFAULT_CODE_RATE_LIMITS: CodeRateLimits = { perEmail: 10, perIpAddress: 60 };
 export const EMAIL_KEY_PREFIX = 'email';
 
-const WINDOW_SECONDS = 3600;
+// Each code allows five guesses, so the address's window bounds a long-running guessing attack.
+const EMAIL_WINDOW_SECONDS = 24 * 3600;
+const IP_WINDOW_SECONDS = 3600;
 
 export class CodeRateLimiter {
   private readonly emailLimiter: RateLimiterPostgres;
   private readonly ipLimiter: RateLimiterPostgres;
 
   constructor(pool: Pool, limits: CodeRateLimits) {
-    this.emailLimiter = createLimiter(pool, EMAIL_KEY_PREFIX, limits.perEmail);
-    this.ipLimiter = createLimiter(pool, 'ip', limits.perIpAddress);
+    this.emailLimiter = createLimiter(
+      pool,
+      EMAIL_KEY_PREFIX,
+      limits.perEmail,
+      EMAIL_WINDOW_SECONDS,
+    );
+    this.ipLimiter = createLimiter(pool, 'ip', limits.perIpAddress, IP_WINDOW_SECONDS);
   }
 
   /** Counts one request, and throws `rate_limited` when either limit is exceeded. */
@@ -56,12 +63,17 @@ function getIpKey(ipAddress: string): string {
     : address.toString();
 }
 
-function createLimiter(pool: Pool, keyPrefix: string, points: number): RateLimiterPostgres {
+function createLimiter(
+  pool: Pool,
+  keyPrefix: string,
+  points: number,
+  windowSeconds: number,
+): RateLimiterPostgres {
   return new RateLimiterPostgres({
     storeClient: pool,
     tableName: 'rate_limits',
     tableCreated: true,
-    duration: WINDOW_SECONDS,
+    duration: windowSeconds,
     keyPrefix,
     points,
   });

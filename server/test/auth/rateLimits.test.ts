@@ -43,11 +43,11 @@ it('counts IPv4-mapped addresses separately', async () => {
   await requestCode(generateEmail(), '::ffff:192.0.2.6').expect(204);
 });
 
-it('states the rest of the one-hour window in Retry-After', async () => {
+it('states the rest of the 24-hour window in Retry-After', async () => {
   const email = generateEmail();
   await requestCode(email, '192.0.2.4');
 
   const response = await requestCode(email, '192.0.2.4');
 
-  expect(Number(response.get('Retry-After')) / 60).toBeCloseTo(60, 0);
+  expect(Number(response.get('Retry-After')) / 3600).toBeCloseTo(24, 0);
 });

@@ -19,7 +19,7 @@ export const auth = {
     incorrectCode: 'Der Code stimmt nicht. Schau in die neueste E-Mail.',
     expiredCode: 'Der Code ist abgelaufen. Fordere einen neuen an.',
     exhaustedCode: 'Zu viele Fehlversuche. Fordere einen neuen Code an.',
-    rateLimited: 'Das waren viele Versuche. Warte ein paar Minuten und versuch es erneut.',
+    rateLimited: 'Du hast zu viele Codes angefordert. Versuch es später oder morgen erneut.',
     mailUnavailable: 'Wir konnten die E-Mail nicht senden. Versuch es erneut.',
     unreachable: 'Bankstick ist nicht erreichbar. Prüfe deinen Empfang und versuch es erneut.',
   },

@@ -37,7 +37,7 @@ export const legal = {
     },
     signIn: {
       title: 'Anmeldung',
-      body: 'Deine E-Mail-Adresse geht an unseren E-Mail-Anbieter, damit er den Code zustellt. Gegen Missbrauch zählen wir Code-Anfragen je E-Mail-Adresse und IP-Adresse und bewahren diese Zahlen einige Stunden auf.',
+      body: 'Deine E-Mail-Adresse geht an unseren E-Mail-Anbieter, damit er den Code zustellt. Gegen Missbrauch zählen wir Code-Anfragen je E-Mail-Adresse und IP-Adresse und bewahren diese Zahlen etwa einen Tag auf.',
     },
     location: {
       title: 'Dein Standort',

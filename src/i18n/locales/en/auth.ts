@@ -19,7 +19,7 @@ export const auth = {
     incorrectCode: 'That code isn’t right. Check the latest e-mail.',
     expiredCode: 'That code has expired. Send a new one.',
     exhaustedCode: 'Too many wrong tries. Send a new code.',
-    rateLimited: 'That’s a lot of tries. Wait a few minutes, then try again.',
+    rateLimited: 'You’ve asked for too many codes. Try again later, or tomorrow.',
     mailUnavailable: 'We couldn’t send the e-mail. Try again.',
     unreachable: 'We can’t reach Bankstick. Check your signal. Try again.',
   },

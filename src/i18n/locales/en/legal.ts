@@ -37,7 +37,7 @@ export const legal = {
     },
     signIn: {
       title: 'Signing in',
-      body: 'Your e-mail address goes to our mail provider to deliver your code. To stop abuse, we count code requests by e-mail address and IP address, and keep those counts for a few hours.',
+      body: 'Your e-mail address goes to our mail provider to deliver your code. To stop abuse, we count code requests by e-mail address and IP address, and keep those counts for about a day.',
     },
     location: {
       title: 'Your location',

@@ -19,7 +19,7 @@ export const auth = {
     incorrectCode: 'Ce code est incorrect. Vérifiez le dernier e-mail.',
     expiredCode: 'Ce code a expiré. Demandez-en un nouveau.',
     exhaustedCode: 'Trop d’essais incorrects. Demandez un nouveau code.',
-    rateLimited: 'Cela fait beaucoup d’essais. Patientez quelques minutes, puis réessayez.',
+    rateLimited: 'Vous avez demandé trop de codes. Réessayez plus tard ou demain.',
     mailUnavailable: 'Impossible d’envoyer l’e-mail. Réessayez.',
     unreachable: 'Bankstick est injoignable. Vérifiez votre réseau et réessayez.',
   },

@@ -37,7 +37,7 @@ export const legal = {
     },
     signIn: {
       title: 'Connexion',
-      body: 'Votre adresse e-mail est transmise à notre prestataire de messagerie pour l’envoi du code. Contre les abus, nous comptons les demandes de code par adresse e-mail et par adresse IP, et gardons ces totaux quelques heures.',
+      body: 'Votre adresse e-mail est transmise à notre prestataire de messagerie pour l’envoi du code. Contre les abus, nous comptons les demandes de code par adresse e-mail et par adresse IP, et gardons ces totaux environ un jour.',
     },
     location: {
       title: 'Votre position',

@@ -19,7 +19,7 @@ export const auth = {
     incorrectCode: 'Die code klopt niet. Kijk in de nieuwste e-mail.',
     expiredCode: 'Die code is verlopen. Vraag een nieuwe aan.',
     exhaustedCode: 'Te veel foute pogingen. Vraag een nieuwe code aan.',
-    rateLimited: 'Dat zijn veel pogingen. Wacht een paar minuten en probeer het opnieuw.',
+    rateLimited: 'Je hebt te veel codes aangevraagd. Probeer het later of morgen opnieuw.',
     mailUnavailable: 'We konden de e-mail niet versturen. Probeer het opnieuw.',
     unreachable: 'Bankstick is niet bereikbaar. Controleer je bereik en probeer het opnieuw.',
   },

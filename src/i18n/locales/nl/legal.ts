@@ -38,7 +38,7 @@ export const legal = {
     },
     signIn: {
       title: 'Inloggen',
-      body: 'Je e-mailadres gaat naar onze mailprovider om je code te bezorgen. Tegen misbruik tellen we codeaanvragen per e-mailadres en IP-adres, en die aantallen bewaren we een paar uur.',
+      body: 'Je e-mailadres gaat naar onze mailprovider om je code te bezorgen. Tegen misbruik tellen we codeaanvragen per e-mailadres en IP-adres, en die aantallen bewaren we ongeveer een dag.',
     },
     location: {
       title: 'Je locatie',

@@ -19,7 +19,7 @@ export const auth = {
     incorrectCode: 'Ten kod jest błędny. Sprawdź najnowszy e-mail.',
     expiredCode: 'Ten kod wygasł. Wyślij nowy.',
     exhaustedCode: 'Za dużo błędnych prób. Wyślij nowy kod.',
-    rateLimited: 'Za dużo prób. Odczekaj kilka minut i spróbuj ponownie.',
+    rateLimited: 'Za dużo próśb o kod. Spróbuj ponownie później lub jutro.',
     mailUnavailable: 'Nie udało się wysłać e-maila. Spróbuj ponownie.',
     unreachable: 'Brak połączenia z Bankstick. Sprawdź zasięg i spróbuj ponownie.',
   },

@@ -37,7 +37,7 @@ export const legal = {
     },
     signIn: {
       title: 'Logowanie',
-      body: 'Twój adres e-mail trafia do naszego dostawcy poczty, który doręcza kod. Aby zapobiegać nadużyciom, zliczamy prośby o kod według adresu e-mail i adresu IP, a liczby te przechowujemy przez kilka godzin.',
+      body: 'Twój adres e-mail trafia do naszego dostawcy poczty, który doręcza kod. Aby zapobiegać nadużyciom, zliczamy prośby o kod według adresu e-mail i adresu IP, a liczby te przechowujemy przez około dobę.',
     },
     location: {
       title: 'Twoja lokalizacja',

@@ -19,7 +19,7 @@ export const auth = {
     incorrectCode: 'Codul nu este corect. Verifică ultimul e-mail.',
     expiredCode: 'Codul a expirat. Cere unul nou.',
     exhaustedCode: 'Prea multe încercări greșite. Cere un cod nou.',
-    rateLimited: 'Prea multe încercări. Așteaptă câteva minute și încearcă din nou.',
+    rateLimited: 'Ai cerut prea multe coduri. Încearcă din nou mai târziu sau mâine.',
     mailUnavailable: 'Nu am putut trimite e-mailul. Încearcă din nou.',
     unreachable: 'Nu putem contacta Bankstick. Verifică semnalul și încearcă din nou.',
   },

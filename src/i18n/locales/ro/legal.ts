@@ -37,7 +37,7 @@ export const legal = {
     },
     signIn: {
       title: 'Conectarea',
-      body: 'Adresa ta de e-mail ajunge la furnizorul nostru de e-mail, care îți livrează codul. Ca să prevenim abuzurile, numărăm cererile de cod după adresa de e-mail și adresa IP și păstrăm aceste numere câteva ore.',
+      body: 'Adresa ta de e-mail ajunge la furnizorul nostru de e-mail, care îți livrează codul. Ca să prevenim abuzurile, numărăm cererile de cod după adresa de e-mail și adresa IP și păstrăm aceste numere aproximativ o zi.',
     },
     location: {
       title: 'Locația ta',
