@@ -3,7 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { type PointerEvent, type ReactElement, useImperativeHandle, type WheelEvent } from 'react';
 
 import tileArchiveAsset from '../../assets/map/tiles.zip';
-import { clamp } from '../../src/domain/limits';
+import { clampValue } from '../../src/domain/limits';
 import { projectCoordinates, TILE_SIZE } from '../../src/domain/map/projection';
 import { getImagePath, getMaxTileZoom, listVisibleTiles } from '../../src/domain/map/tiles';
 import { getCoordinatesAtOffset, MAX_ZOOM, MIN_ZOOM } from '../../src/domain/map/viewport';
@@ -36,7 +36,7 @@ function BrowserTileMap({ ref, viewport, archive, onCameraChange }: TileMapProps
 
   function zoomMap({ deltaY }: WheelEvent): void {
     const nextZoom = zoom - deltaY / WHEEL_PIXELS_PER_ZOOM_LEVEL;
-    onCameraChange({ lat, lon, zoom: clamp(nextZoom, MIN_ZOOM, MAX_ZOOM) });
+    onCameraChange({ lat, lon, zoom: clampValue(nextZoom, MIN_ZOOM, MAX_ZOOM) });
   }
 
   return (

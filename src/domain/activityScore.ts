@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import { clamp } from './limits';
+import { clampValue } from './limits';
 import { MINUTE_MS } from './time';
 import { HEAVY_RAIN_ABOVE_MM, MIN_RAIN_MM, type HourlyWeather } from './weather';
 
@@ -46,7 +46,7 @@ export function calculateActivityScore(
   };
   const factors = ACTIVITY_FACTORS.filter(({ type }) => conditions[type]);
   const total = BASE_SCORE + sum(factors, ({ points }) => points);
-  const score = clamp(total, 0, MAX_ACTIVITY_SCORE);
+  const score = clampValue(total, 0, MAX_ACTIVITY_SCORE);
   return { score, label: getActivityLabel(score), factors };
 }
 

@@ -24,7 +24,7 @@ export function isInRange(value: number, range: NumberRange): boolean {
   return value >= range.min && value <= range.max;
 }
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 

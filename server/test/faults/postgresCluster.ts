@@ -30,17 +30,17 @@ export async function createPostgresCluster(): Promise<PostgresCluster> {
   async function runTool(name: string, ...args: string[]): Promise<void> {
     await runFile(join(binaryDirectory, name), [...args, '--pgdata', dataDirectory], options);
   }
-  const start = (): Promise<void> =>
+  const startCluster = (): Promise<void> =>
     runTool('pg_ctl', 'start', '-o', serverOptions, '--log', join(dataDirectory, 'server.log'));
-  const crash = (): Promise<void> => runTool('pg_ctl', 'stop', '--mode=immediate');
+  const crashCluster = (): Promise<void> => runTool('pg_ctl', 'stop', '--mode=immediate');
 
   await runTool('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-sync');
-  await start();
+  await startCluster();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    start,
-    crash,
-    remove: () => crash().finally(() => rm(dataDirectory, { recursive: true })),
+    start: startCluster,
+    crash: crashCluster,
+    remove: () => crashCluster().finally(() => rm(dataDirectory, { recursive: true })),
   };
 }
 

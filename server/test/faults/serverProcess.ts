@@ -20,12 +20,12 @@ export async function startServerProcess(env: NodeJS.ProcessEnv): Promise<Server
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
-  async function kill(signal: NodeJS.Signals): Promise<void> {
+  async function killProcess(signal: NodeJS.Signals): Promise<void> {
     child.kill(signal);
     await exit;
   }
-  onTestFinished(() => kill('SIGKILL'));
+  onTestFinished(() => killProcess('SIGKILL'));
 
   const [startupLogLine] = await once(createInterface(child.stdout), 'line');
-  return { url: `http://127.0.0.1:${JSON.parse(startupLogLine).port}`, kill };
+  return { url: `http://127.0.0.1:${JSON.parse(startupLogLine).port}`, kill: killProcess };
 }

@@ -50,7 +50,7 @@ export async function startTestServer(overrides: Partial<Dependencies> = {}): Pr
   const server = await startServer(0, dependencies);
   const url = `http://127.0.0.1:${server.port}`;
 
-  const stop = async (): Promise<void> => {
+  const stopServer = async (): Promise<void> => {
     await server.stop();
     await Promise.all([
       smtpServer.stop(),
@@ -58,5 +58,13 @@ export async function startTestServer(overrides: Partial<Dependencies> = {}): Pr
       rm(photoDirectory, { recursive: true }),
     ]);
   };
-  return { url, api: supertest(url), dependencies, pool: database.pool, mails, logLines, stop };
+  return {
+    url,
+    api: supertest(url),
+    dependencies,
+    pool: database.pool,
+    mails,
+    logLines,
+    stop: stopServer,
+  };
 }

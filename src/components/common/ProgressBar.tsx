@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes } from '../../constants/theme';
-import { clamp } from '../../domain/limits';
+import { clampValue } from '../../domain/limits';
 
 interface ProgressBarProps {
   /** The filled fraction, clamped to between 0 and 1. */
@@ -17,7 +17,7 @@ export function ProgressBar({
   color = colors.accent,
   style,
 }: ProgressBarProps): ReactElement {
-  const percentage = clamp(progress, 0, 1) * 100;
+  const percentage = clampValue(progress, 0, 1) * 100;
 
   return (
     <View aria-hidden style={[styles.track, style]}>

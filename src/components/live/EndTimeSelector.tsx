@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/theme';
-import { clamp } from '../../domain/limits';
+import { clampValue } from '../../domain/limits';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../services/ServicesContext';
 import { AppText } from '../common/AppText';
@@ -34,7 +34,7 @@ export function EndTimeSelector({
 
   function confirmDate(date: Date): void {
     setIsPickerOpen(false);
-    onChange(clamp(date.getTime(), lastActionAt, now));
+    onChange(clampValue(date.getTime(), lastActionAt, now));
   }
 
   return (

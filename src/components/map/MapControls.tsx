@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import { clamp } from '../../domain/limits';
+import { clampValue } from '../../domain/limits';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/viewport';
 import { useMap } from '../../hooks/useMap';
 import { AppText } from '../common/AppText';
@@ -20,7 +20,7 @@ export function MapControls(): ReactElement {
   const { viewport, moveCamera } = useMap();
 
   function changeZoom(levelCount: number): void {
-    moveCamera({ ...viewport, zoom: clamp(viewport.zoom + levelCount, MIN_ZOOM, MAX_ZOOM) });
+    moveCamera({ ...viewport, zoom: clampValue(viewport.zoom + levelCount, MIN_ZOOM, MAX_ZOOM) });
   }
 
   return (

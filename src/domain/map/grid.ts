@@ -1,4 +1,4 @@
-import { clamp } from '../limits';
+import { clampValue } from '../limits';
 import { getMetresPerPoint, projectCoordinates, type Point } from './projection';
 import { getMaxTileZoom } from './tiles';
 import type { Camera, Viewport } from './viewport';
@@ -20,7 +20,11 @@ interface MapScale {
 /** Returns 0 where the tiles are sharp, rising to 1 where the grid replaces them. */
 export function getGridOpacity(camera: Camera): number {
   const excessLevels = camera.zoom - getMaxTileZoom(camera);
-  return clamp((excessLevels - FADE_LEVELS.start) / (FADE_LEVELS.end - FADE_LEVELS.start), 0, 1);
+  return clampValue(
+    (excessLevels - FADE_LEVELS.start) / (FADE_LEVELS.end - FADE_LEVELS.start),
+    0,
+    1,
+  );
 }
 
 /**

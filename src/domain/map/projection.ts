@@ -1,4 +1,4 @@
-import { clamp } from '../limits';
+import { clampValue } from '../limits';
 import type { Coordinates } from '../records';
 
 /** The side of a tile on screen, in points, at a whole zoom level. */
@@ -19,7 +19,7 @@ export function getWorldSize(zoom: number): number {
 
 /** Returns the Web Mercator position in points, from the north-west corner of the world. */
 export function projectCoordinates({ lat, lon }: Coordinates, zoom: number): Point {
-  const latRadians = clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
+  const latRadians = clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   return {
     x: (0.5 + lon / 360) * getWorldSize(zoom),
     y: (0.5 - Math.asinh(Math.tan(latRadians)) / (2 * Math.PI)) * getWorldSize(zoom),
@@ -29,7 +29,7 @@ export function projectCoordinates({ lat, lon }: Coordinates, zoom: number): Poi
 /** Inverts `projectCoordinates`. Outside the world, `x` wraps and `y` is clamped. */
 export function unprojectPoint({ x, y }: Point, zoom: number): Coordinates {
   const xFraction = x / getWorldSize(zoom);
-  const yFraction = clamp(y / getWorldSize(zoom), 0, 1);
+  const yFraction = clampValue(y / getWorldSize(zoom), 0, 1);
   return {
     lat: Math.atan(Math.sinh((0.5 - yFraction) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
     lon: (xFraction - Math.floor(xFraction)) * 360 - 180,
@@ -37,6 +37,6 @@ export function unprojectPoint({ x, y }: Point, zoom: number): Coordinates {
 }
 
 export function getMetresPerPoint(lat: number, zoom: number): number {
-  const latRadians = clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
+  const latRadians = clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   return (EQUATOR_METRES * Math.cos(latRadians)) / getWorldSize(zoom);
 }

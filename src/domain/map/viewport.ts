@@ -1,4 +1,4 @@
-import { clamp } from '../limits';
+import { clampValue } from '../limits';
 import type { Coordinates } from '../records';
 import { getWorldSize, projectCoordinates, unprojectPoint, type Point } from './projection';
 
@@ -58,7 +58,7 @@ export function fitCamera(positions: Coordinates[], size: Size, maxZoom: number)
   );
   return {
     ...unprojectPoint({ x: horizontal.center, y: vertical.center }, 0),
-    zoom: clamp(Math.min(horizontal.zoom, vertical.zoom), MIN_ZOOM, maxZoom),
+    zoom: clampValue(Math.min(horizontal.zoom, vertical.zoom), MIN_ZOOM, maxZoom),
   };
 }
 
