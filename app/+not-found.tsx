@@ -1,9 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { router } from 'expo-router';
 import { EmptyState } from '../src/components/common/EmptyState';
 import { ScreenContainer } from '../src/components/common/ScreenContainer';
-import { useAuthentication } from '../src/hooks/useAccount';
+import { useAuthentication } from '../src/hooks/account/useAccount';
 
 export default function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();

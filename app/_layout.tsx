@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AlertHost } from '../src/components/alerts/AlertHost';
 import { AppProviders } from '../src/components/app/AppProviders';
-import { useAuthentication } from '../src/hooks/useAccount';
+import { useAuthentication } from '../src/hooks/account/useAccount';
 
 /** Puts Home under a screen that a deep link opens. */
 export const unstable_settings = { anchor: '(tabs)' };

@@ -10,8 +10,8 @@ import {
   SpotForecast,
 } from '../src/components/forecast/SpotForecast';
 import { findDefaultForecastSpot } from '../src/domain/forecast/forecastSpot';
-import { useAccessGate } from '../src/hooks/useEntitlement';
-import { useSpotSummaries } from '../src/hooks/useSpotSummaries';
+import { useAccessGate } from '../src/hooks/billing/useEntitlement';
+import { useSpotSummaries } from '../src/hooks/spots/useSpotSummaries';
 
 export default function ForecastScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { Paywall } from '../src/components/billing/Paywall';
 import { QueryView } from '../src/components/common/QueryView';
 import { ScreenContainer } from '../src/components/common/ScreenContainer';
 import { ScreenHeader } from '../src/components/common/ScreenHeader';
-import { useEntitlement } from '../src/hooks/useEntitlement';
+import { useEntitlement } from '../src/hooks/billing/useEntitlement';
 
 export default function PaywallScreen(): ReactElement {
   const entitlementQuery = useEntitlement();

@@ -1,4 +1,4 @@
-import { HISTORY_PAGE_SIZE } from '../src/db/sessionHistory';
+import { HISTORY_PAGE_SIZE } from '../src/db/session/sessionHistory';
 import { DAY_MS, HOUR_MS } from '../src/domain/time';
 import { buildRod, buildSession, buildSpot, NOW } from '../test/builders';
 import { deleteWithConfirmation } from './support/commonSteps';

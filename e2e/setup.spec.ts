@@ -1,4 +1,4 @@
-import { pickRodSetup } from '../src/domain/rodSetup';
+import { pickRodSetup } from '../src/domain/setup/rodSetup';
 import { buildCast, buildRod, buildSession, buildSpot } from '../test/builders';
 import { expect, test } from './support/fixtures';
 

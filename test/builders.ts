@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ROD_COLOURS } from '../src/constants/rodColours';
-import type { Entitlement } from '../src/domain/access';
+import type { Entitlement } from '../src/domain/billing/access';
 import type {
   Bite,
   Cast,
@@ -13,8 +13,8 @@ import type {
   Session,
   Spot,
 } from '../src/domain/records';
-import { pickRodSetup } from '../src/domain/rodSetup';
-import type { SessionDraft } from '../src/domain/sessionDraft';
+import { pickRodSetup } from '../src/domain/setup/rodSetup';
+import type { SessionDraft } from '../src/domain/setup/sessionDraft';
 import { DAY_MS, HOUR_MS } from '../src/domain/time';
 import type { Credentials } from '../src/lib/auth/credentials';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ROD_COLOURS } from '../src/constants/rodColours';
 import { getRecord } from '../src/db/records';
-import type { CatchInput } from '../src/domain/catchForm';
+import type { CatchInput } from '../src/domain/catches/catchForm';
 import type { Session } from '../src/domain/records';
 import { DAY_MS, HOUR_MS } from '../src/domain/time';
 import type { AccountContext } from '../src/lib/account/accountContext';

@@ -1,6 +1,6 @@
 import { listSessionRods } from '../src/db/tables/rods';
 import type { Catch, RecordByType, RecordType } from '../src/domain/records';
-import type { SessionDraft } from '../src/domain/sessionDraft';
+import type { SessionDraft } from '../src/domain/setup/sessionDraft';
 import type { AccountContext } from '../src/lib/account/accountContext';
 import { writeLog } from '../src/lib/log/writeLog';
 import { startSession } from '../src/lib/session/startSession';

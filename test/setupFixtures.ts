@@ -1,7 +1,7 @@
 import { ROD_COLOURS } from '../src/constants/rodColours';
 import type { RodPlan, Session } from '../src/domain/records';
-import type { RodDefaults } from '../src/domain/rodDefaults';
-import { pickRodSetup } from '../src/domain/rodSetup';
+import type { RodDefaults } from '../src/domain/setup/rodDefaults';
+import { pickRodSetup } from '../src/domain/setup/rodSetup';
 import { DAY_MS, HOUR_MS } from '../src/domain/time';
 import type { AccountContext } from '../src/lib/account/accountContext';
 import { buildCast, buildCatch, buildRod, buildSession, NOW } from './builders';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../src/components/common/Icon';
 import { colors, sizes, typography } from '../../src/constants/theme';
-import { usePaywallAfterSignIn } from '../../src/hooks/usePaywallNavigation';
+import { usePaywallAfterSignIn } from '../../src/hooks/billing/usePaywallNavigation';
 
 const TABS = [
   { routeName: 'index', titleKey: 'tabs.home', icon: 'home' },

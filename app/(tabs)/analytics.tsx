@@ -5,7 +5,7 @@ import { EmptyAnalytics } from '../../src/components/analytics/EmptyAnalytics';
 import { QueryView } from '../../src/components/common/QueryView';
 import { ScreenContainer } from '../../src/components/common/ScreenContainer';
 import { TabHeader } from '../../src/components/common/TabHeader';
-import { useLogRange } from '../../src/hooks/useAnalytics';
+import { useLogRange } from '../../src/hooks/analytics/useAnalytics';
 
 export default function AnalyticsScreen(): ReactElement {
   const { t } = useTranslation();

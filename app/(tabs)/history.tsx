@@ -8,8 +8,8 @@ import { SpotFilterChip } from '../../src/components/filters/SpotFilterChip';
 import { EmptyHistory } from '../../src/components/history/EmptyHistory';
 import { HistoryList } from '../../src/components/history/HistoryList';
 import { PeriodFilterChip } from '../../src/components/history/PeriodFilterChip';
-import type { HistoryPeriod } from '../../src/domain/historyFilter';
-import { useSessionHistory } from '../../src/hooks/useSessionHistory';
+import type { HistoryPeriod } from '../../src/domain/history/historyFilter';
+import { useSessionHistory } from '../../src/hooks/history/useSessionHistory';
 
 const PLACEHOLDER_HEIGHTS = [90, 90, 90, 90];
 

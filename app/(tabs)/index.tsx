@@ -15,10 +15,10 @@ import { SessionConflictCard } from '../../src/components/live/SessionConflictCa
 import { DraftNotice } from '../../src/components/setup/DraftNotice';
 import { SessionStartActions } from '../../src/components/setup/SessionStartActions';
 import { SyncNotice } from '../../src/components/sync/SyncNotice';
-import { useNewSessionAction } from '../../src/hooks/useNewSessionAction';
-import { useHomeOverview, type HomeOverview } from '../../src/hooks/useSessions';
-import { useSetupSources } from '../../src/hooks/useSetupQueries';
-import { useIsFirstSyncRunning, useSyncRefresh } from '../../src/hooks/useSync';
+import { useHomeOverview, type HomeOverview } from '../../src/hooks/session/useSessions';
+import { useNewSessionAction } from '../../src/hooks/setup/useNewSessionAction';
+import { useSetupSources } from '../../src/hooks/setup/useSetupQueries';
+import { useIsFirstSyncRunning, useSyncRefresh } from '../../src/hooks/sync/useSync';
 
 export default function HomeScreen(): ReactElement {
   const overviewQuery = useHomeOverview();

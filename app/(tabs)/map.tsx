@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { EdgeFade } from '../../src/components/common/EdgeFade';
 import { QueryView } from '../../src/components/common/QueryView';
 import { ScreenContainer } from '../../src/components/common/ScreenContainer';
@@ -11,10 +10,10 @@ import { OfflineMap } from '../../src/components/map/OfflineMap';
 import { PositionMarker } from '../../src/components/map/PositionMarker';
 import { SpotPins } from '../../src/components/map/SpotPins';
 import { SpotListPanel } from '../../src/components/spot/SpotListPanel';
-import { useAccessGate } from '../../src/hooks/useEntitlement';
-import { useHasMap } from '../../src/hooks/useMap';
-import { usePosition } from '../../src/hooks/usePosition';
-import { useSpotSummaries } from '../../src/hooks/useSpotSummaries';
+import { useAccessGate } from '../../src/hooks/billing/useEntitlement';
+import { useHasMap } from '../../src/hooks/map/useMap';
+import { usePosition } from '../../src/hooks/spots/usePosition';
+import { useSpotSummaries } from '../../src/hooks/spots/useSpotSummaries';
 
 function openSpot(id: string): void {
   router.navigate({ pathname: '/spot/[id]', params: { id } });

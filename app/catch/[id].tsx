@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CatchDetailView } from '../../src/components/catch/CatchDetailView';
 import { RecordQueryView } from '../../src/components/common/RecordQueryView';
-import { useCatchDetail } from '../../src/hooks/useCatchQueries';
+import { useCatchDetail } from '../../src/hooks/catches/useCatchQueries';
 
 export default function CatchScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CatchEntry } from '../../src/components/catch/CatchEntry';
-import type { CatchFormTarget } from '../../src/domain/catchForm';
+import type { CatchFormTarget } from '../../src/domain/catches/catchForm';
 
 /** Exactly one is expected. With `sessionId`, the angler chooses the rod. */
 type NewCatchParams = { rodId?: string; biteId?: string; sessionId?: string };

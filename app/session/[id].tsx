@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordQueryView } from '../../src/components/common/RecordQueryView';
 import { SessionDetailView } from '../../src/components/sessionDetail/SessionDetailView';
-import { useSessionDetail } from '../../src/hooks/useSessionDetail';
+import { useSessionDetail } from '../../src/hooks/session/useSessionDetail';
 
 export default function SessionDetailScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordQueryView } from '../../src/components/common/RecordQueryView';
 import { SessionEditForm } from '../../src/components/sessionDetail/SessionEditForm';
-import { useSessionDetail } from '../../src/hooks/useSessionDetail';
+import { useSessionDetail } from '../../src/hooks/session/useSessionDetail';
 
 export default function EditSessionScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { QueryView } from '../../src/components/common/QueryView';
 import { ScreenContainer } from '../../src/components/common/ScreenContainer';
 import { ScreenHeader } from '../../src/components/common/ScreenHeader';
 import { LiveSessionView } from '../../src/components/live/LiveSessionView';
-import { useLiveSessions } from '../../src/hooks/useSessions';
+import { useLiveSessions } from '../../src/hooks/session/useSessions';
 
 export default function LiveSessionScreen(): ReactElement {
   const { t } = useTranslation();

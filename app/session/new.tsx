@@ -8,9 +8,9 @@ import { NewSessionFields } from '../../src/components/setup/NewSessionFields';
 import { SectorSelector } from '../../src/components/setup/SectorSelector';
 import { openNewSpot, SpotSelector } from '../../src/components/setup/SpotSelector';
 import { SuggestionBanner } from '../../src/components/setup/SuggestionBanner';
-import { useNewSessionForm } from '../../src/hooks/useNewSessionForm';
-import { useSetupSources } from '../../src/hooks/useSetupQueries';
-import { useSpotSummaries } from '../../src/hooks/useSpotSummaries';
+import { useNewSessionForm } from '../../src/hooks/setup/useNewSessionForm';
+import { useSetupSources } from '../../src/hooks/setup/useSetupQueries';
+import { useSpotSummaries } from '../../src/hooks/spots/useSpotSummaries';
 
 export default function NewSessionScreen(): ReactElement {
   const { t } = useTranslation();

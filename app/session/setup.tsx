@@ -11,8 +11,8 @@ import { DiscardDraftButton } from '../../src/components/setup/DiscardDraftButto
 import { DraftEditor } from '../../src/components/setup/DraftEditor';
 import { RodSetupFooter } from '../../src/components/setup/RodSetupFooter';
 import { RodSetupNotices } from '../../src/components/setup/RodSetupNotices';
-import { useFormatter } from '../../src/hooks/useFormatter';
-import { useSetupSources } from '../../src/hooks/useSetupQueries';
+import { useFormatter } from '../../src/hooks/common/useFormatter';
+import { useSetupSources } from '../../src/hooks/setup/useSetupQueries';
 
 function openNewSession(): void {
   router.dismissTo('/session/new');

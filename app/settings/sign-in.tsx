@@ -6,9 +6,9 @@ import { EmptyState } from '../../src/components/common/EmptyState';
 import { FieldError } from '../../src/components/common/FieldError';
 import { ScreenContainer } from '../../src/components/common/ScreenContainer';
 import { ScreenHeader } from '../../src/components/common/ScreenHeader';
-import { useAccountContext } from '../../src/hooks/useAccount';
-import { useGoBack } from '../../src/hooks/useGoBack';
-import { useRequestCode, useSignInErrorMessage } from '../../src/hooks/useSignIn';
+import { useAccountContext } from '../../src/hooks/account/useAccount';
+import { useRequestCode, useSignInErrorMessage } from '../../src/hooks/account/useSignIn';
+import { useGoBack } from '../../src/hooks/common/useGoBack';
 
 /** Replaces a token that the server refused. The account stays open throughout. */
 export default function SignInAgainScreen(): ReactElement {

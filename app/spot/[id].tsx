@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { RecordQueryView } from '../../src/components/common/RecordQueryView';
 import { SpotDetail } from '../../src/components/spot/SpotDetail';
-import { useSpotSummary } from '../../src/hooks/useSpotSummaries';
+import { useSpotSummary } from '../../src/hooks/spots/useSpotSummaries';
 
 export default function SpotDetailScreen(): ReactElement {
   const { t } = useTranslation();

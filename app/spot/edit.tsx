@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { RecordQueryView } from '../../src/components/common/RecordQueryView';
 import { SpotForm } from '../../src/components/spot/SpotForm';
-import { getSpotFormValues, type SpotInput } from '../../src/domain/spotForm';
-import { useGoBack } from '../../src/hooks/useGoBack';
-import { useLogMutation } from '../../src/hooks/useLogMutation';
-import { useSpotSummary } from '../../src/hooks/useSpotSummaries';
+import { getSpotFormValues, type SpotInput } from '../../src/domain/spots/spotForm';
+import { useGoBack } from '../../src/hooks/common/useGoBack';
+import { useLogMutation } from '../../src/hooks/log/useLogMutation';
+import { useSpotSummary } from '../../src/hooks/spots/useSpotSummaries';
 import { updateSpot } from '../../src/lib/spots/spotChanges';
 
 export default function EditSpotScreen(): ReactElement {

@@ -1,10 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { SpotForm } from '../../src/components/spot/SpotForm';
 import type { Spot } from '../../src/domain/records';
-import { BLANK_SECTOR } from '../../src/domain/spotForm';
-import { useLogMutation } from '../../src/hooks/useLogMutation';
+import { BLANK_SECTOR } from '../../src/domain/spots/spotForm';
+import { useLogMutation } from '../../src/hooks/log/useLogMutation';
 import { createSpot } from '../../src/lib/spots/spotChanges';
 
 export default function NewSpotScreen(): ReactElement {

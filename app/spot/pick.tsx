@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { QueryView } from '../../src/components/common/QueryView';
 import { ScreenContainer } from '../../src/components/common/ScreenContainer';
 import { ScreenHeader } from '../../src/components/common/ScreenHeader';
 import { CrosshairMap } from '../../src/components/map/CrosshairMap';
 import { SpotPins } from '../../src/components/map/SpotPins';
-import { usePosition } from '../../src/hooks/usePosition';
-import { useSpotSummaries } from '../../src/hooks/useSpotSummaries';
+import { usePosition } from '../../src/hooks/spots/usePosition';
+import { useSpotSummaries } from '../../src/hooks/spots/useSpotSummaries';
 
 function pickSpot(spotId: string): void {
   router.dismissTo({ pathname: '/session/new', params: { spotId } });

@@ -1,4 +1,4 @@
-import type { Entitlement, PlanId } from '../../src/domain/access';
+import type { Entitlement, PlanId } from '../../src/domain/billing/access';
 import { readCredentials } from '../../src/lib/auth/credentials';
 import {
   StoreUnavailableError,

@@ -1,6 +1,6 @@
 import moment from 'moment';
-import type { Entitlement, PlanId } from '../../src/domain/access';
-import { PLAN_MONTH_COUNTS, TRIAL_DAY_COUNT } from '../../src/domain/subscription';
+import type { Entitlement, PlanId } from '../../src/domain/billing/access';
+import { PLAN_MONTH_COUNTS, TRIAL_DAY_COUNT } from '../../src/domain/billing/subscription';
 import { DAY_MS } from '../../src/domain/time';
 
 export const SUBSCRIPTION_PRESETS = ['none', 'trial', 'trialEnding', 'active', 'expired'] as const;

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import type { Bite, BiteOutcome, Cast, Marker, Rod } from '../../src/domain/records';
-import { pickRodSetup } from '../../src/domain/rodSetup';
+import { STOPPED_TIMER } from '../../src/domain/session/timer';
+import { pickRodSetup } from '../../src/domain/setup/rodSetup';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
-import { STOPPED_TIMER } from '../../src/domain/timer';
 import type { FishingStyle, Tactic } from './fishingStyles';
 import type { Schedule } from './generateSchedule';
 import { getLocalHour } from './localTime';

@@ -2,7 +2,7 @@ import { isAxiosError } from 'axios';
 import { z } from 'zod';
 import type { Forecast } from '../domain/forecast/forecast';
 import type { Coordinates, WeatherSnapshot } from '../domain/records';
-import type { WeatherReadings } from '../domain/weather';
+import type { WeatherReadings } from '../domain/weather/weather';
 import type { ApiClient } from './client';
 import type { components } from './schema.generated';
 

@@ -1,4 +1,4 @@
-import type { Entitlement } from '../domain/access';
+import type { Entitlement } from '../domain/billing/access';
 import type { SqlExecutor } from './database';
 import { readDeviceState, writeDeviceState } from './deviceState';
 

@@ -1,10 +1,10 @@
 /** These queries run on Home or after every write, so their cost must not grow with the log. */
 import { createTestContext } from '../../test/createTestContext';
 import type { SqlExecutor, SqlParameters } from './database';
-import { listPendingCatches } from './pendingWeather';
-import { findNextUploadId, listOrphanedFileIds } from './photoFiles';
-import { listSpotsWithLastVisit } from './spotSummaries';
+import { listSpotsWithLastVisit } from './spots/spotSummaries';
+import { findNextUploadId, listOrphanedFileIds } from './sync/photoFiles';
 import { findLastEndedSession } from './tables/sessions';
+import { listPendingCatches } from './weather/pendingWeather';
 
 /** Returns the steps of the query plan that scan a table or an index. */
 async function listScans(runQuery: (executor: SqlExecutor) => Promise<unknown>) {

@@ -1,6 +1,5 @@
 import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
-
 import type { Billing } from '../services/billing';
 import { createStoreKitBilling, type StoreKitModule } from './storeKitBilling';
 import { createUnavailableBilling } from './unavailableBilling';

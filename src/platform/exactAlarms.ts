@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-
 import { type ExactAlarms, UNRESTRICTED_EXACT_ALARMS } from '../services/exactAlarms';
 import { getRodTimersModule } from './rodTimersModule';
 

@@ -1,6 +1,5 @@
 import { createLiveActivity, createWidget } from 'expo-widgets';
 import { AppState, Platform } from 'react-native';
-
 import type { RodWidgets } from '../services/rodWidgets';
 import { getRodTimersModule } from './rodTimersModule';
 import { buildWidgetProps } from './widgets/layoutProps';

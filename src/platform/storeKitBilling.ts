@@ -1,6 +1,5 @@
 import { Linking } from 'react-native';
-
-import { PLAN_IDS, type Entitlement, type PlanId } from '../domain/access';
+import { PLAN_IDS, type Entitlement, type PlanId } from '../domain/billing/access';
 import { DAY_MS } from '../domain/time';
 import type { Billing, Plan, PurchaseResult } from '../services/billing';
 

@@ -1,6 +1,5 @@
 import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
-
 import {
   NULL_WATCH_CONNECTION,
   type StoredWatchCommand,

@@ -1,4 +1,4 @@
-import type { Entitlement, PlanId } from '../domain/access';
+import type { Entitlement, PlanId } from '../domain/billing/access';
 
 export interface Plan {
   id: PlanId;

@@ -1,5 +1,4 @@
 import type { ComponentType, Ref } from 'react';
-
 import type { Camera, Viewport } from '../domain/map/viewport';
 
 /** The unpacked `assets/map/tiles.zip`. Paths come from `domain/map/tiles`. */

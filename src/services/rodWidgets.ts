@@ -1,4 +1,4 @@
-import type { WidgetTimeline } from '../domain/widgetTimeline';
+import type { WidgetTimeline } from '../domain/widgets/widgetTimeline';
 
 /** The home-screen widgets and the lock-screen status. */
 export interface RodWidgets {

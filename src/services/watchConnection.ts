@@ -1,4 +1,4 @@
-import type { RodSnapshot } from '../domain/rodSnapshot';
+import type { RodSnapshot } from '../domain/widgets/rodSnapshot';
 
 export interface WatchContext {
   snapshot: RodSnapshot;

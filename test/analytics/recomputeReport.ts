@@ -5,7 +5,7 @@ import {
   type AnalyticsReport,
   type SetupTotals,
 } from '../../src/domain/analytics/report';
-import { rankSetups } from '../../src/domain/setupRanking';
+import { rankSetups } from '../../src/domain/setup/setupRanking';
 import { createGroupingKey } from '../../src/domain/text';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import type { LogRecords } from './loadLogRecords';

@@ -1,4 +1,4 @@
-import type { WidgetTimeline } from '../../src/domain/widgetTimeline';
+import type { WidgetTimeline } from '../../src/domain/widgets/widgetTimeline';
 
 export function createFakeRodWidgets() {
   const publishedTimelines: WidgetTimeline[] = [];

@@ -1,4 +1,5 @@
-import { hasUnsyncedData } from '../../src/db/unsyncedCounts';
+import { hasUnsyncedData } from '../../src/db/sync/unsyncedCounts';
+import { resolveSpecies } from '../../src/domain/catches/speciesSearch';
 import {
   DEPTH_METRES_RANGE,
   DISTANCE_METRES_RANGE,
@@ -9,7 +10,6 @@ import {
   TIMER_MINUTES_RANGE,
   WEIGHT_KG_RANGE,
 } from '../../src/domain/limits';
-import { resolveSpecies } from '../../src/domain/speciesSearch';
 import { createCatchSchema } from '../../src/lib/catches/catchSchema';
 import { loadFormatter } from '../../src/lib/settings/loadFormatter';
 import { createMarkerSchema, createRodSchema } from '../../src/lib/setup/setupSchemas';

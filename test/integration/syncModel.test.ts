@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { hasUnsyncedData } from '../../src/db/unsyncedCounts';
+import { hasUnsyncedData } from '../../src/db/sync/unsyncedCounts';
 import type { AccountContext } from '../../src/lib/account/accountContext';
 import { loadPhotoFile } from '../../src/lib/photos/loadPhotoFile';
 import { listSurvivingIds } from '../sync/model/logModel';

@@ -1,4 +1,4 @@
-import { getUnsyncedCounts, hasUnsyncedData } from '../../src/db/unsyncedCounts';
+import { getUnsyncedCounts, hasUnsyncedData } from '../../src/db/sync/unsyncedCounts';
 import { loadPhotoFile } from '../../src/lib/photos/loadPhotoFile';
 import { deleteOrphanedPhotoFiles } from '../../src/lib/photos/photoFileCleanup';
 import { uploadNextPhoto } from '../../src/lib/photos/uploadNextPhoto';

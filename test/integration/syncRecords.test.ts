@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { generateSampleLog } from '../../dev/sampleData/generateSampleLog';
 import { writeSampleLog } from '../../dev/sampleData/writeSampleLog';
 import { findRecord } from '../../src/db/records';
-import { hasUnsyncedData } from '../../src/db/unsyncedCounts';
+import { hasUnsyncedData } from '../../src/db/sync/unsyncedCounts';
 import type { Catch } from '../../src/domain/records';
 import { HOUR_MS } from '../../src/domain/time';
 import type { AccountContext } from '../../src/lib/account/accountContext';

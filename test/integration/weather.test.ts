@@ -1,6 +1,6 @@
 import type { components } from '../../src/api/schema.generated';
-import { findStoredForecast } from '../../src/db/forecasts';
-import { listPendingCatches } from '../../src/db/pendingWeather';
+import { findStoredForecast } from '../../src/db/weather/forecasts';
+import { listPendingCatches } from '../../src/db/weather/pendingWeather';
 import { summarizeDays } from '../../src/domain/forecast/daySummaries';
 import { DAY_MS } from '../../src/domain/time';
 import type { AccountContext } from '../../src/lib/account/accountContext';

@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { ROD_COLOURS } from '../../src/constants/rodColours';
+import { writeSessionDraft } from '../../src/db/setup/sessionDraft';
 import { listSessionCasts } from '../../src/db/tables/casts';
-import { writeSessionDraft } from '../../src/db/sessionDraft';
 import { MINUTE_MS } from '../../src/domain/time';
 import type { AlertResponse } from '../../src/services/notifier';
 import type { PermissionStatus } from '../../src/services/permissions';

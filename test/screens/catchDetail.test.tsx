@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import type { CatchInput } from '../../src/domain/catchForm';
+import type { CatchInput } from '../../src/domain/catches/catchForm';
 import { importPhotos } from '../../src/lib/catches/catchPhotos';
 import { updateSettings } from '../../src/lib/settings/updateSettings';
 import { insertCatch } from '../catchFixtures';

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { upsertForecast } from '../../src/db/forecasts';
+import { upsertForecast } from '../../src/db/weather/forecasts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { buildSession, buildSpot, NOW } from '../builders';
 import { createOnlineApp } from '../createOnlineApp';

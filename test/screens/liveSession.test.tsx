@@ -3,7 +3,7 @@ import { ROD_COLOURS } from '../../src/constants/rodColours';
 import { getRecord } from '../../src/db/records';
 import { listSessionBites } from '../../src/db/tables/bites';
 import { listRunningSessions } from '../../src/db/tables/sessions';
-import type { SessionDraft } from '../../src/domain/sessionDraft';
+import type { SessionDraft } from '../../src/domain/setup/sessionDraft';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { buildRodPlan, buildSession, NOW } from '../builders';
 import { advanceTime, createTestApp } from '../createTestApp';

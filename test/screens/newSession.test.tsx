@@ -1,5 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { readSessionDraft } from '../../src/db/sessionDraft';
+import { readSessionDraft } from '../../src/db/setup/sessionDraft';
 import { buildSpot } from '../builders';
 import { createTestApp } from '../createTestApp';
 import { insertRecords } from '../logFixtures';

@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 import { Modal } from 'react-native';
 import { ROD_COLOURS } from '../../src/constants/rodColours';
-import { readSessionDraft, writeSessionDraft } from '../../src/db/sessionDraft';
-import type { SessionDraft } from '../../src/domain/sessionDraft';
+import { readSessionDraft, writeSessionDraft } from '../../src/db/setup/sessionDraft';
+import type { SessionDraft } from '../../src/domain/setup/sessionDraft';
 import { listLiveSessions } from '../../src/lib/session/liveSessions';
 import { findDefaultSetup } from '../../src/lib/setup/defaultSetup';
 import { buildMarker, buildRodPlan, buildSession, buildSessionDraft, buildSpot } from '../builders';

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { readSessionDraft, writeSessionDraft } from '../../src/db/sessionDraft';
+import { readSessionDraft, writeSessionDraft } from '../../src/db/setup/sessionDraft';
 import { listLiveSessions } from '../../src/lib/session/liveSessions';
 import { saveDefaultSetup } from '../../src/lib/setup/defaultSetup';
 import { buildRodPlan, buildSessionDraft, buildSpot } from '../builders';

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { listSpotsWithTotals } from '../../src/db/spotSummaries';
+import { listSpotsWithTotals } from '../../src/db/spots/spotSummaries';
 import { buildSpot } from '../builders';
 import { advanceTime, createTestApp } from '../createTestApp';
 import { insertRecords } from '../logFixtures';

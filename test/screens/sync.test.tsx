@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import type { WireRecord } from '../../src/api/sync';
-import { writeLastSyncedAt } from '../../src/db/syncProgress';
+import { writeLastSyncedAt } from '../../src/db/sync/syncProgress';
 import { encodeRecord } from '../../src/lib/sync/wireRecords';
 import { buildPhoto, buildSpot, NOW } from '../builders';
 import { createOnlineApp } from '../createOnlineApp';

@@ -2,7 +2,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 import { signInTestAccount } from '../../dev/backend/testLogin';
-import { queuePhotoUploads } from '../../src/db/photoFiles';
+import { queuePhotoUploads } from '../../src/db/sync/photoFiles';
 import type { AccountContext } from '../../src/lib/account/accountContext';
 import type { Credentials } from '../../src/lib/auth/credentials';
 import { runSync } from '../../src/lib/sync/runSync';

@@ -1,10 +1,10 @@
 import type { components } from '../../src/api/schema.generated';
-import { getActivityLabel } from '../../src/domain/activityScore';
+import { getActivityLabel } from '../../src/domain/forecast/activityScore';
 import type { Forecast, ForecastDay } from '../../src/domain/forecast/forecast';
 import type { ScoredHour } from '../../src/domain/forecast/scoredHours';
 import type { Catch, WeatherSnapshot } from '../../src/domain/records';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
-import type { WeatherReadings } from '../../src/domain/weather';
+import type { WeatherReadings } from '../../src/domain/weather/weather';
 import { NOW } from '../builders';
 
 /** The start of the day of `NOW`, in UTC. */

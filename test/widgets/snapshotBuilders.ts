@@ -1,7 +1,7 @@
 import type { Rod } from '../../src/domain/records';
-import type { RodSnapshot } from '../../src/domain/rodSnapshot';
 import { MINUTE_MS } from '../../src/domain/time';
-import { buildWidgetTimeline, type WidgetTimeline } from '../../src/domain/widgetTimeline';
+import type { RodSnapshot } from '../../src/domain/widgets/rodSnapshot';
+import { buildWidgetTimeline, type WidgetTimeline } from '../../src/domain/widgets/widgetTimeline';
 import { type DisplaySettings } from '../../src/i18n/formatter';
 import { buildRodSnapshot, type SnapshotSource } from '../../src/lib/rodSnapshot/buildRodSnapshot';
 import { buildRod, NOW } from '../builders';

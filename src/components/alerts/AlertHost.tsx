@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useAlertResponses } from '../../hooks/useAlertResponses';
-import { useAreNotificationsOff } from '../../hooks/useAreNotificationsOff';
+import { useAlertResponses } from '../../hooks/alerts/useAlertResponses';
+import { useAreNotificationsOff } from '../../hooks/alerts/useAreNotificationsOff';
 import { InAppAlertBanner } from './InAppAlertBanner';
 
 /** Handles timer alerts on whichever screen is open. */

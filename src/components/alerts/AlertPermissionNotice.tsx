@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAreNotificationsOff } from '../../hooks/useAreNotificationsOff';
-import { useLogMutation } from '../../hooks/useLogMutation';
+import { useAreNotificationsOff } from '../../hooks/alerts/useAreNotificationsOff';
+import { useLogMutation } from '../../hooks/log/useLogMutation';
 import { enableAlerts } from '../../lib/alerts/alertPermission';
 import { Notice } from '../common/Notice';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useExactAlarmPermission } from '../../hooks/useExactAlarmPermission';
+import { useExactAlarmPermission } from '../../hooks/alerts/useExactAlarmPermission';
 import { Notice } from '../common/Notice';
 
 /** Renders only while Android denies exact alarms. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { AnalyticsReport } from '../../domain/analytics/report';
-import { useFishedSpots } from '../../hooks/useFishedSpots';
+import { useFishedSpots } from '../../hooks/spots/useFishedSpots';
 import { buildPeriodCard } from '../../lib/sharing/buildPeriodCard';
 import { ShareButtons } from '../sharing/ShareButtons';
 

@@ -5,7 +5,7 @@ import { colors, spacing } from '../../constants/theme';
 import { summarizeBiteDelays, type TimerStep } from '../../domain/analytics/biteDelays';
 import type { BiteDelay } from '../../domain/analytics/report';
 import { MINUTE_MS } from '../../domain/time';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { AppText } from '../common/AppText';
 import { ReportCard } from './ReportCard';
 

@@ -7,7 +7,7 @@ import {
   type HourWindow,
 } from '../../domain/analytics/bestHours';
 import type { BiteSample } from '../../domain/analytics/report';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { formatBestHours, formatHour, formatRate } from '../../i18n/formats/analyticsFormats';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { formatSample } from '../../i18n/formats/setupFormats';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNewSessionAction } from '../../hooks/useNewSessionAction';
-import { useIsFirstSyncRunning } from '../../hooks/useSync';
+import { useNewSessionAction } from '../../hooks/setup/useNewSessionAction';
+import { useIsFirstSyncRunning } from '../../hooks/sync/useSync';
 import { EmptyState } from '../common/EmptyState';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { summarizeLanding } from '../../domain/analytics/landingRate';
 import type { Totals } from '../../domain/analytics/report';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ReportCard } from './ReportCard';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AnalyticsReport, SpotRating } from '../../domain/analytics/report';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { AppText } from '../common/AppText';
 import { ListCard } from '../common/ListCard';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { summarizeLanding } from '../../domain/analytics/landingRate';
 import type { Totals } from '../../domain/analytics/report';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { formatCountStat } from '../../i18n/formats/statFormats';
 import { StatRow } from '../common/StatRow';
 

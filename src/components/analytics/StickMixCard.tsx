@@ -6,7 +6,7 @@ import {
   rankStickMixes,
   type StickMixComparison,
 } from '../../domain/analytics/stickMixes';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type { Formatter } from '../../i18n/formatter';
 import { AppText } from '../common/AppText';
 import { CatchRateBars } from './CatchRateBars';

@@ -6,7 +6,7 @@ import {
   type BiteMetric,
 } from '../../domain/analytics/bestHours';
 import type { BiteSample } from '../../domain/analytics/report';
-import { isSmallSample } from '../../domain/setupRanking';
+import { isSmallSample } from '../../domain/setup/setupRanking';
 
 /**
  * Highlights the best hours. The rate of a small sample is faint and is capped at the highest

@@ -3,7 +3,7 @@ import type { i18n as I18n } from 'i18next';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
-import { AuthenticationContext } from '../../hooks/useAccount';
+import { AuthenticationContext } from '../../hooks/account/useAccount';
 import { createAccountStore } from '../../lib/account/accountStore';
 import { useServices } from '../../services/ServicesContext';
 import { QueryProvider } from './QueryProvider';

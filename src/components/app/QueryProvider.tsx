@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { createQueryClient } from '../../hooks/queryClient';
+import { createQueryClient } from '../../hooks/log/queryClient';
 import { useServices } from '../../services/ServicesContext';
 
 /** Mount one for each account, so that no cached data passes from one account to the next. */

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useAccountFormatter } from '../../hooks/useAccountFormatter';
-import { FormatterContext } from '../../hooks/useFormatter';
-import { useQueryInvalidation } from '../../hooks/useQueryInvalidation';
+import { useAccountFormatter } from '../../hooks/account/useAccountFormatter';
+import { FormatterContext } from '../../hooks/common/useFormatter';
+import { useQueryInvalidation } from '../../hooks/log/useQueryInvalidation';
 
 export function SignedInProvider({ children }: { children: ReactNode }): ReactElement | null {
   useQueryInvalidation();

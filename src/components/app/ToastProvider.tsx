@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useExpiringState } from '../../hooks/useExpiringState';
-import { ToastContext } from '../../hooks/useToast';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
+import { useExpiringState } from '../../hooks/common/useExpiringState';
+import { ToastContext } from '../../hooks/common/useToast';
 import { AppText } from '../common/AppText';
 import { TopOverlay } from './TopOverlay';
 

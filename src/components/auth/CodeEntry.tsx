@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/theme';
 import { CODE_LENGTH } from '../../domain/signInInput';
-import { useSignInErrorMessage, useVerifyCode } from '../../hooks/useSignIn';
+import { useSignInErrorMessage, useVerifyCode } from '../../hooks/account/useSignIn';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { DepthContours } from '../common/DepthContours';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseEmail } from '../../domain/signInInput';
-import { useRequestCode, useSignInErrorMessage } from '../../hooks/useSignIn';
+import { useRequestCode, useSignInErrorMessage } from '../../hooks/account/useSignIn';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { TextField } from '../common/TextField';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getRemainingSeconds } from '../../domain/timer';
-import { useClockValue } from '../../hooks/useClockValue';
-import { useRequestCode, useSignInErrorMessage } from '../../hooks/useSignIn';
-import { useToast } from '../../hooks/useToast';
+import { getRemainingSeconds } from '../../domain/session/timer';
+import { useRequestCode, useSignInErrorMessage } from '../../hooks/account/useSignIn';
+import { useClockValue } from '../../hooks/common/useClockValue';
+import { useToast } from '../../hooks/common/useToast';
 import { FieldError } from '../common/FieldError';
 import { TextButton } from '../common/TextButton';
 

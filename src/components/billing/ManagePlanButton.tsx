@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSubscriptionManagement } from '../../hooks/useBilling';
+import { useSubscriptionManagement } from '../../hooks/billing/useBilling';
 import { Button } from '../common/Button';
 
 export function ManagePlanButton(): ReactElement {

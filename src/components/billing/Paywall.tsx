@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
-import { hasFullAccess, type Entitlement, type PlanId } from '../../domain/access';
-import { usePlans, useStoreRequests } from '../../hooks/useBilling';
-import { usePaywallExit } from '../../hooks/usePaywallNavigation';
+import { hasFullAccess, type Entitlement, type PlanId } from '../../domain/billing/access';
+import { usePlans, useStoreRequests } from '../../hooks/billing/useBilling';
+import { usePaywallExit } from '../../hooks/billing/usePaywallNavigation';
 import { BrandMark } from '../common/BrandMark';
 import { DepthContours } from '../common/DepthContours';
 import { ScreenContainer } from '../common/ScreenContainer';

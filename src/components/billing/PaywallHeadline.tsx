@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
-import type { Entitlement } from '../../domain/access';
-import { countRemainingDays } from '../../domain/subscription';
-import { useFormatter } from '../../hooks/useFormatter';
+import type { Entitlement } from '../../domain/billing/access';
+import { countRemainingDays } from '../../domain/billing/subscription';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { useServices } from '../../services/ServicesContext';
 import { AppText } from '../common/AppText';
 

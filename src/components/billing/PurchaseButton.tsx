@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TRIAL_DAY_COUNT } from '../../domain/subscription';
+import { TRIAL_DAY_COUNT } from '../../domain/billing/subscription';
 import { DAY_MS } from '../../domain/time';
-import type { StoreRequests } from '../../hooks/useBilling';
-import { useFormatter } from '../../hooks/useFormatter';
+import type { StoreRequests } from '../../hooks/billing/useBilling';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type { Plan } from '../../services/billing';
 import { useServices } from '../../services/ServicesContext';
 import { AppText } from '../common/AppText';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
-import type { StoreRequests } from '../../hooks/useBilling';
+import type { StoreRequests } from '../../hooks/billing/useBilling';
 import { Spinner } from '../common/Spinner';
 import { TextButton } from '../common/TextButton';
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countRemainingDays, isTrialEnding } from '../../domain/subscription';
-import { useClockValue } from '../../hooks/useClockValue';
-import { useEntitlement } from '../../hooks/useEntitlement';
+import { countRemainingDays, isTrialEnding } from '../../domain/billing/subscription';
+import { useEntitlement } from '../../hooks/billing/useEntitlement';
+import { useClockValue } from '../../hooks/common/useClockValue';
 import { Notice } from '../common/Notice';
 
 /** Shown during a trial's last week and while the log is read-only. */

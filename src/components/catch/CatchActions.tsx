@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useOpenCatchForm } from '../../hooks/useOpenCatchForm';
-import { useIsSessionEditable } from '../../hooks/useSessionDetail';
+import { useOpenCatchForm } from '../../hooks/catches/useOpenCatchForm';
+import { useConfirmedDeletion } from '../../hooks/common/useConfirmedDeletion';
+import { useGoBack } from '../../hooks/common/useGoBack';
+import { useIsSessionEditable } from '../../hooks/session/useSessionDetail';
 import { deleteCatch } from '../../lib/catches/catchChanges';
 import type { CatchDetail } from '../../lib/catches/findCatchDetail';
 import { buildCatchCard } from '../../lib/sharing/buildCatchCard';

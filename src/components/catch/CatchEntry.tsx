@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CatchFormTarget } from '../../domain/catchForm';
-import { useCatchFormSource } from '../../hooks/useCatchQueries';
+import type { CatchFormTarget } from '../../domain/catches/catchForm';
+import { useCatchFormSource } from '../../hooks/catches/useCatchQueries';
 import { RecordQueryView } from '../common/RecordQueryView';
 import { CatchForm } from './CatchForm';
 

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CatchInput } from '../../domain/catchForm';
-import { getInitialWeightPart } from '../../domain/weightInput';
-import { useCatchForm } from '../../hooks/useCatchForm';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useToast } from '../../hooks/useToast';
+import type { CatchInput } from '../../domain/catches/catchForm';
+import { getInitialWeightPart } from '../../domain/catches/weightInput';
+import { useCatchForm } from '../../hooks/catches/useCatchForm';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { useGoBack } from '../../hooks/common/useGoBack';
+import { useToast } from '../../hooks/common/useToast';
 import type { CatchFormSource } from '../../lib/catches/catchFormSource';
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../common/Button';

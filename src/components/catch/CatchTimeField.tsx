@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { isNewEventTarget } from '../../domain/catchForm';
-import type { CatchFormControl } from '../../hooks/useCatchForm';
+import { isNewEventTarget } from '../../domain/catches/catchForm';
+import type { CatchFormControl } from '../../hooks/catches/useCatchForm';
 import type { CatchFormSource } from '../../lib/catches/catchFormSource';
 import { findRodBite } from '../../lib/catches/catchFormValues';
 import { EventTimeField } from './EventTimeField';

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { EventTime } from '../../domain/catchForm';
+import type { EventTime } from '../../domain/catches/catchForm';
 import { hasEditedFields } from '../../domain/editedFields';
 import { isInRange } from '../../domain/limits';
 import type { Bite, Session } from '../../domain/records';
-import { getEventTimeRange, SET_BACK_MINUTES } from '../../domain/sessionTimes';
+import { getEventTimeRange, SET_BACK_MINUTES } from '../../domain/session/sessionTimes';
 import { MINUTE_MS } from '../../domain/time';
-import { useSessionTimeFormats } from '../../hooks/useSessionTimeFormats';
+import { useSessionTimeFormats } from '../../hooks/session/useSessionTimeFormats';
 import { useServices } from '../../services/ServicesContext';
 import { ChipGroup } from '../common/ChipGroup';
 import { FieldError } from '../common/FieldError';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { parseWeightInput, type WeightInput } from '../../domain/weightInput';
-import { useBestOtherWeight } from '../../hooks/useCatchQueries';
-import { useFormatter } from '../../hooks/useFormatter';
+import { parseWeightInput, type WeightInput } from '../../domain/catches/weightInput';
+import { useBestOtherWeight } from '../../hooks/catches/useCatchQueries';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type { CatchFormSource } from '../../lib/catches/catchFormSource';
 import { Badge } from '../common/Badge';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { MAX_PHOTO_COUNT } from '../../domain/limits';
-import type { PhotoImport } from '../../hooks/usePhotoImport';
+import type { PhotoImport } from '../../hooks/photos/usePhotoImport';
 import { useServices } from '../../services/ServicesContext';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';

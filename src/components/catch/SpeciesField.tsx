@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { listQuickSpecies } from '../../domain/speciesSearch';
-import type { CatchFormControl } from '../../hooks/useCatchForm';
-import { useFormatter } from '../../hooks/useFormatter';
+import { listQuickSpecies } from '../../domain/catches/speciesSearch';
+import type { CatchFormControl } from '../../hooks/catches/useCatchForm';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type { CatchFormSource } from '../../lib/catches/catchFormSource';
 import { ChipGroup } from '../common/ChipGroup';
 import { SectionHeader } from '../common/SectionHeader';

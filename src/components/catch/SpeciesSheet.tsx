@@ -1,9 +1,13 @@
 import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import {
+  listSpeciesOptions,
+  resolveSpecies,
+  searchSpecies,
+} from '../../domain/catches/speciesSearch';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
-import { listSpeciesOptions, resolveSpecies, searchSpecies } from '../../domain/speciesSearch';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { BottomSheet } from '../common/BottomSheet';
 import { Divider } from '../common/Divider';
 import { ListRow } from '../common/ListRow';

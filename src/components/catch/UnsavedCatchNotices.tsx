@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CatchFormValues } from '../../domain/catchForm';
-import { parseWeightInput } from '../../domain/weightInput';
-import { useCatchDrafts } from '../../hooks/useCatchQueries';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useOpenCatchForm } from '../../hooks/useOpenCatchForm';
+import type { CatchFormValues } from '../../domain/catches/catchForm';
+import { parseWeightInput } from '../../domain/catches/weightInput';
+import { useCatchDrafts } from '../../hooks/catches/useCatchQueries';
+import { useOpenCatchForm } from '../../hooks/catches/useOpenCatchForm';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { joinParts } from '../../i18n/formats/joinParts';
 import type { Formatter } from '../../i18n/formatter';
 import { Notice } from '../common/Notice';

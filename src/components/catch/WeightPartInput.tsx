@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, spacing, typography } from '../../constants/theme';
-import type { WeightPart } from '../../domain/weightInput';
+import type { WeightPart } from '../../domain/catches/weightInput';
 import { AppText } from '../common/AppText';
 
 // The advance widths of the display type's widest digit and of its comma.

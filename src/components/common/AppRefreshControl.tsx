@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-
 import { colors } from '../../constants/theme';
 
 /** Forwards every prop, because a ScrollView on Android passes itself in as `children`. */

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-
 import { colors, typography } from '../../constants/theme';
 
 type TextVariant = keyof typeof typography;

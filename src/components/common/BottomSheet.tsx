@@ -11,10 +11,9 @@ import {
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { useSheetMotion } from '../../hooks/useSheetMotion';
+import { useIsKeyboardVisible } from '../../hooks/common/useIsKeyboardVisible';
+import { useSheetMotion } from '../../hooks/common/useSheetMotion';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ScreenModal } from './ScreenModal';

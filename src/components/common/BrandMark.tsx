@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import Svg, { G, Rect } from 'react-native-svg';
-
 import { ROD_COLOURS } from '../../constants/rodColours';
 import { colors } from '../../constants/theme';
 

@@ -1,6 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { spacing } from '../../constants/theme';
 
 /** Lays two buttons side by side, and stacks them when long labels or large text need the width. */

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { AppPressable } from './AppPressable';
 

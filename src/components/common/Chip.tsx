@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { type LayoutChangeEvent, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';

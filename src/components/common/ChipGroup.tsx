@@ -6,7 +6,6 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-
 import { spacing } from '../../constants/theme';
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-
 import { spacing } from '../../constants/theme';
 
 interface ChipRowProps {

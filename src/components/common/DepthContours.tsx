@@ -2,7 +2,6 @@ import { curveBasisClosed, lineRadial } from 'd3-shape';
 import { type ReactElement, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-
 import { colors } from '../../constants/theme';
 
 const MAX_RING_COUNT = 16;

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { colors, sizes } from '../../constants/theme';
 
 export function Divider(): ReactElement {

@@ -1,7 +1,6 @@
 import { type ReactElement, useId } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-
 import { colors } from '../../constants/theme';
 
 interface EdgeFadeProps {

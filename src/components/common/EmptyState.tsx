@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { colors, sizes, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';

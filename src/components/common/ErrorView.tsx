@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
 

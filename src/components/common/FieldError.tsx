@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-
 import { colors } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { AppText } from './AppText';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {

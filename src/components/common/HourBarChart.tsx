@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-
 import { colors, radii, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 

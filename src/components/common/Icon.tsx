@@ -1,6 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactElement } from 'react';
-
 import { colors, sizes } from '../../constants/theme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { colors, radii, sizes } from '../../constants/theme';
 import { AppPressable } from './AppPressable';
 import { Icon, type IconName } from './Icon';

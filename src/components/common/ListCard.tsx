@@ -1,6 +1,5 @@
 import { Children, type ReactElement } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
-
 import { Card } from './Card';
 import { Divider } from './Divider';
 

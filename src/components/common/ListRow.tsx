@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
-
 import { colors, sizes, spacing } from '../../constants/theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';

@@ -9,7 +9,6 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 
 interface LoadingPlaceholderProps {

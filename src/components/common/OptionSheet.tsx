@@ -1,6 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { BottomSheet } from './BottomSheet';
 import { Divider } from './Divider';
 import { RadioRow } from './RadioRow';

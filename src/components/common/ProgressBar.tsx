@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-
 import { colors, radii, sizes } from '../../constants/theme';
 import { clampValue } from '../../domain/limits';
 

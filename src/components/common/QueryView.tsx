@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-
-import type { QueryState } from '../../hooks/queryClient';
+import type { QueryState } from '../../hooks/log/queryClient';
 import { ErrorView } from './ErrorView';
 import { LoadingPlaceholder } from './LoadingPlaceholder';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { colors, sizes } from '../../constants/theme';
 import { Icon } from './Icon';
 

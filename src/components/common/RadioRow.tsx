@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-
 import { ListRow } from './ListRow';
 import { RadioIndicator } from './RadioIndicator';
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import type { QueryState } from '../../hooks/queryClient';
-import { useGoBack } from '../../hooks/useGoBack';
+import { useGoBack } from '../../hooks/common/useGoBack';
+import type { QueryState } from '../../hooks/log/queryClient';
 import { EmptyState } from './EmptyState';
 import { QueryView } from './QueryView';
 import { ScreenContainer } from './ScreenContainer';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { radii, sizes } from '../../constants/theme';
 
 interface RodDotProps {

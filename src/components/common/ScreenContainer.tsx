@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { colors, spacing } from '../../constants/theme';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '../../hooks/common/useIsKeyboardVisible';
 import { AppRefreshControl } from './AppRefreshControl';
 
 interface ScreenContainerProps {

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { sizes, spacing } from '../../constants/theme';
-import { useGoBack } from '../../hooks/useGoBack';
+import { useGoBack } from '../../hooks/common/useGoBack';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { sizes, spacing, typography } from '../../constants/theme';
 import { AppText } from './AppText';
 import { type LabelledAction, TextButton } from './TextButton';

@@ -2,7 +2,6 @@ import { range } from 'd3-array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { colors } from '../../constants/theme';
 import { RATING_RANGE } from '../../domain/limits';
 import { Icon, type IconName } from './Icon';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { colors, sizes } from '../../constants/theme';
 import { AppPressable } from './AppPressable';
 import { Icon } from './Icon';

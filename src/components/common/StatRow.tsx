@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import type { Stat } from '../../i18n/formats/statFormats';
 import { AppText } from './AppText';
 import { Card } from './Card';

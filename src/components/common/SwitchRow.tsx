@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
-
 import { colors } from '../../constants/theme';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { sizes, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 

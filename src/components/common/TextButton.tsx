@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-
 import { colors, sizes } from '../../constants/theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';

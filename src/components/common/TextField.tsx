@@ -8,7 +8,6 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-
 import { colors, radii, sizes, spacing, typography } from '../../constants/theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCalendarDay, getDayStart, setRangeDay, type DateRange } from '../../domain/dateRange';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { useServices } from '../../services/ServicesContext';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';

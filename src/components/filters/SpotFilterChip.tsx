@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFishedSpots } from '../../hooks/useFishedSpots';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { useFishedSpots } from '../../hooks/spots/useFishedSpots';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { OptionSheet } from '../common/OptionSheet';
 import { FilterChip } from './FilterChip';

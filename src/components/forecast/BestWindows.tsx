@@ -10,8 +10,8 @@ import {
   listRemainingHours,
   type ScoredHour,
 } from '../../domain/forecast/scoredHours';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useWeatherFormats } from '../../hooks/useWeatherFormats';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { useWeatherFormats } from '../../hooks/weather/useWeatherFormats';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

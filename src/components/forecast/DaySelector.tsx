@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import type { DaySummary } from '../../domain/forecast/daySummaries';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { SkyIcon } from '../weather/SkyIcon';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { DaySummary } from '../../domain/forecast/daySummaries';
-import { useWeatherFormats } from '../../hooks/useWeatherFormats';
+import { useWeatherFormats } from '../../hooks/weather/useWeatherFormats';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { AppText } from '../common/AppText';
 import { MoonPhase } from '../weather/MoonPhase';

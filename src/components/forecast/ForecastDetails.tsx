@@ -5,9 +5,9 @@ import {
   listRemainingHours,
   type ScoredHour,
 } from '../../domain/forecast/scoredHours';
-import type { ReadyForecast } from '../../hooks/useForecast';
-import { useFormatter } from '../../hooks/useFormatter';
-import type { RefreshProps } from '../../hooks/useRefresh';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import type { RefreshProps } from '../../hooks/common/useRefresh';
+import type { ReadyForecast } from '../../hooks/weather/useForecast';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { useServices } from '../../services/ServicesContext';
 import { ListCard } from '../common/ListCard';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { colors, sizes, spacing, typography } from '../../constants/theme';
 import type { ScoredHour } from '../../domain/forecast/scoredHours';
-import { useWeatherFormats } from '../../hooks/useWeatherFormats';
+import { useWeatherFormats } from '../../hooks/weather/useWeatherFormats';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';

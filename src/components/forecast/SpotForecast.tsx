@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SpotSummary } from '../../domain/spotSummary';
-import { useForecast, type ForecastResult } from '../../hooks/useForecast';
+import type { SpotSummary } from '../../domain/spots/spotSummary';
+import { useForecast, type ForecastResult } from '../../hooks/weather/useForecast';
 import { ErrorView } from '../common/ErrorView';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
 import { ScreenContainer } from '../common/ScreenContainer';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DaySummary } from '../../domain/forecast/daySummaries';
-import { useWeatherFormats } from '../../hooks/useWeatherFormats';
+import { useWeatherFormats } from '../../hooks/weather/useWeatherFormats';
 import { AppText } from '../common/AppText';
 
 export function SunTimes({ day }: { day: DaySummary }): ReactElement {

@@ -1,5 +1,5 @@
 import { applyOpacity, colors } from '../../constants/theme';
-import type { Activity } from '../../domain/activityScore';
+import type { Activity } from '../../domain/forecast/activityScore';
 import { getHourScore, type ScoredHour } from '../../domain/forecast/scoredHours';
 
 const BAR_COLORS = { Low: colors.low, Fair: colors.fair, Good: colors.good };

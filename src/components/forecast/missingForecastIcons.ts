@@ -1,4 +1,4 @@
-import type { MissingForecastStatus } from '../../hooks/useForecast';
+import type { MissingForecastStatus } from '../../hooks/weather/useForecast';
 import type { IconName } from '../common/Icon';
 
 export const MISSING_FORECAST_ICONS: Record<MissingForecastStatus, IconName> = {

@@ -5,8 +5,8 @@ import {
   getHistoryRange,
   HISTORY_PRESETS,
   type HistoryPeriod,
-} from '../../domain/historyFilter';
-import { useFormatter } from '../../hooks/useFormatter';
+} from '../../domain/history/historyFilter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { formatDateRange } from '../../i18n/formats/formatDateRange';
 import { useServices } from '../../services/ServicesContext';
 import { ChipGroup } from '../common/ChipGroup';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { spacing } from '../../constants/theme';
-import type { SessionSummary } from '../../domain/sessionSummary';
+import type { SessionSummary } from '../../domain/session/sessionSummary';
 import { SessionCard } from '../session/SessionCard';
 import { SwipeAction } from './SwipeAction';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { formatCatchTotals } from '../../i18n/formats/catchFormats';
 import { joinParts } from '../../i18n/formats/joinParts';
 import type { LiveSession } from '../../lib/session/liveSessions';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SessionSummary } from '../../domain/sessionSummary';
+import type { SessionSummary } from '../../domain/session/sessionSummary';
 import { SectionHeader } from '../common/SectionHeader';
 import { SessionCard } from '../session/SessionCard';
 

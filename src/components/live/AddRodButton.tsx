@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RodPlan } from '../../domain/records';
-import { createRodPlan } from '../../domain/rodDefaults';
-import { useLogMutation } from '../../hooks/useLogMutation';
-import { useRodDefaults } from '../../hooks/useRodDefaults';
+import { createRodPlan } from '../../domain/setup/rodDefaults';
+import { useLogMutation } from '../../hooks/log/useLogMutation';
+import { useRodDefaults } from '../../hooks/setup/useRodDefaults';
 import { addRod } from '../../lib/session/addRod';
 import type { LiveSession } from '../../lib/session/liveSessions';
 import { Button } from '../common/Button';

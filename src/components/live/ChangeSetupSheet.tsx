@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Rod, RodPlan } from '../../domain/records';
-import { isInWater } from '../../domain/timer';
-import { useLogMutation } from '../../hooks/useLogMutation';
+import { isInWater } from '../../domain/session/timer';
+import { useLogMutation } from '../../hooks/log/useLogMutation';
 import { changeRodSetup, type RodSetupChange } from '../../lib/session/changeRodSetup';
 import type { LiveSession } from '../../lib/session/liveSessions';
 import { RodEditorSheet } from '../setup/RodEditorSheet';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/theme';
-import { shouldAskForEndTime } from '../../domain/sessionEnd';
-import { useLogMutation } from '../../hooks/useLogMutation';
+import { shouldAskForEndTime } from '../../domain/session/sessionEnd';
+import { useLogMutation } from '../../hooks/log/useLogMutation';
 import { endSession } from '../../lib/session/endSession';
 import type { LiveSession } from '../../lib/session/liveSessions';
 import { useServices } from '../../services/ServicesContext';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/theme';
 import { clampValue } from '../../domain/limits';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { useServices } from '../../services/ServicesContext';
 import { AppText } from '../common/AppText';
 import { ListCard } from '../common/ListCard';

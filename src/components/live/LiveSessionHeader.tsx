@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { formatCatchTotals } from '../../i18n/formats/catchFormats';
 import { PART_SEPARATOR } from '../../i18n/formats/joinParts';
 import type { LiveSession } from '../../lib/session/liveSessions';

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../../domain/time';
-import { useClockValue } from '../../hooks/useClockValue';
+import { useClockValue } from '../../hooks/common/useClockValue';
 import { formatClock } from '../../i18n/formats/formatClock';
 
 /** Renders bare text, so it belongs inside an `AppText`. */

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useLiveSessions } from '../../hooks/useSessions';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { useLiveSessions } from '../../hooks/session/useSessions';
 import type { LiveSession } from '../../lib/session/liveSessions';
 import { Button } from '../common/Button';
 import { ListCard } from '../common/ListCard';

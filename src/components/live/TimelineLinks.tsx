@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { formatCatchTitle } from '../../i18n/formats/catchFormats';
 import { joinParts } from '../../i18n/formats/joinParts';
 import type { LiveSession } from '../../lib/session/liveSessions';

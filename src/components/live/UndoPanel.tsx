@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLogMutation } from '../../hooks/useLogMutation';
-import type { RecentTimerChange } from '../../hooks/useRodControls';
+import { useLogMutation } from '../../hooks/log/useLogMutation';
+import type { RecentTimerChange } from '../../hooks/session/useRodControls';
 import { undoTimerChange } from '../../lib/session/undoTimerChange';
 import { BottomPanel } from './BottomPanel';
 

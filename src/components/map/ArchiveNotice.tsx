@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { useTileArchive } from '../../hooks/useTileArchive';
+import { useTileArchive } from '../../hooks/map/useTileArchive';
 import { Notice } from '../common/Notice';
 
 /** Explains a map without tiles. Its pins and grid work meanwhile. */

@@ -1,12 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { TILE_COLORS } from '../../constants/mapTiles';
 import { colors, fontFamilies, radii, spacing, typography } from '../../constants/theme';
 import { type Cluster, PIN_SIZE } from '../../domain/map/clusters';
-import type { SpotSummary } from '../../domain/spotSummary';
-import { useFormatter } from '../../hooks/useFormatter';
+import type { SpotSummary } from '../../domain/spots/spotSummary';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type { Formatter } from '../../i18n/formatter';
 import { AppPressable } from '../common/AppPressable';
 import { MapMarker } from './MapMarker';

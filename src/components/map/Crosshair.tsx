@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-
 import { colors } from '../../constants/theme';
 
 /** Marks the centre of the map. */

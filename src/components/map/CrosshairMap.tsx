@@ -1,8 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-
-import { formatCoordinates } from '../../domain/coordinates';
 import type { Coordinates } from '../../domain/records';
+import { formatCoordinates } from '../../domain/spots/coordinates';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ScreenContainer } from '../common/ScreenContainer';

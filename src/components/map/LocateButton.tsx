@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { colors } from '../../constants/theme';
 import { getOverviewCamera } from '../../domain/map/overviewCamera';
 import type { Coordinates } from '../../domain/records';
-import { useConfirmation } from '../../hooks/useConfirmation';
-import { useMap } from '../../hooks/useMap';
-import { usePositionRequest } from '../../hooks/usePosition';
-import { useToast } from '../../hooks/useToast';
+import { useConfirmation } from '../../hooks/common/useConfirmation';
+import { useToast } from '../../hooks/common/useToast';
+import { useMap } from '../../hooks/map/useMap';
+import { usePositionRequest } from '../../hooks/spots/usePosition';
 import { useServices } from '../../services/ServicesContext';
 import { IconButton } from '../common/IconButton';
 

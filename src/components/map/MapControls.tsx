@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { colors, radii, spacing } from '../../constants/theme';
 import { clampValue } from '../../domain/limits';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/viewport';
-import { useMap } from '../../hooks/useMap';
+import { useMap } from '../../hooks/map/useMap';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { ArchiveNotice } from './ArchiveNotice';

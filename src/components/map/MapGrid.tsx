@@ -1,10 +1,9 @@
 import { range } from 'd3-array';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { TILE_COLORS } from '../../constants/mapTiles';
 import { getGridOrigin, getMapScale } from '../../domain/map/grid';
-import { useMap } from '../../hooks/useMap';
+import { useMap } from '../../hooks/map/useMap';
 
 /** Covers the tiles where they are too coarse to help. A cell is as long as the scale bar. */
 export function MapGrid({ opacity }: { opacity: number }): ReactElement | null {

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { getScreenPoint } from '../../domain/map/viewport';
 import type { Coordinates } from '../../domain/records';
-import { useMap } from '../../hooks/useMap';
+import { useMap } from '../../hooks/map/useMap';
 
 const MAX_CONTENT_LENGTH = 160;
 

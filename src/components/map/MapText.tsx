@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactElement } from 'react';
-
 import { AppText } from '../common/AppText';
 
 /** Pins and town names have fixed space. The spot list has the same values at any text size. */

@@ -7,14 +7,13 @@ import {
   useState,
 } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-
 import { TILE_COLORS } from '../../constants/mapTiles';
 import { getGridOpacity } from '../../domain/map/grid';
 import { getOverviewCamera } from '../../domain/map/overviewCamera';
 import type { Camera, Size } from '../../domain/map/viewport';
 import type { Coordinates } from '../../domain/records';
-import { MapContext } from '../../hooks/useMap';
-import { useTileArchive } from '../../hooks/useTileArchive';
+import { MapContext } from '../../hooks/map/useMap';
+import { useTileArchive } from '../../hooks/map/useTileArchive';
 import type { TileMapHandle, TileMapProps } from '../../services/maps';
 import { useServices } from '../../services/ServicesContext';
 import { DepthContours } from '../common/DepthContours';

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { applyOpacity, colors, radii, spacing } from '../../constants/theme';
-import { usePosition } from '../../hooks/usePosition';
+import { usePosition } from '../../hooks/spots/usePosition';
 import { MapMarker } from './MapMarker';
 
 export function PositionMarker(): ReactElement | null {

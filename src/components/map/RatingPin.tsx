@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { colors, radii, sizes, spacing, typography } from '../../constants/theme';
-import { getRatingBand } from '../../domain/spotSummary';
-import { useFormatter } from '../../hooks/useFormatter';
+import { getRatingBand } from '../../domain/spots/spotSummary';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { Icon } from '../common/Icon';
 import { MapText } from './MapText';
 

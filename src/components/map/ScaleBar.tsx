@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { colors, sizes, spacing } from '../../constants/theme';
 import { getMapScale } from '../../domain/map/grid';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useMap } from '../../hooks/useMap';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { useMap } from '../../hooks/map/useMap';
 import { AppText } from '../common/AppText';
 
 export function ScaleBar(): ReactElement {

@@ -1,6 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import {
   clusterSpots,
   type Cluster,
@@ -9,8 +8,8 @@ import {
   PIN_SIZE,
 } from '../../domain/map/clusters';
 import { isInViewport } from '../../domain/map/viewport';
-import { sortByRating, type SpotSummary } from '../../domain/spotSummary';
-import { useMap } from '../../hooks/useMap';
+import { sortByRating, type SpotSummary } from '../../domain/spots/spotSummary';
+import { useMap } from '../../hooks/map/useMap';
 import { BottomSheet } from '../common/BottomSheet';
 import { ListCard } from '../common/ListCard';
 import { SpotRow } from '../spot/SpotRow';

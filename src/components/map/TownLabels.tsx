@@ -1,12 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { colors } from '../../constants/theme';
 import { getScreenPoint } from '../../domain/map/viewport';
 import type { Coordinates } from '../../domain/records';
-import { useMap } from '../../hooks/useMap';
-import { usePosition } from '../../hooks/usePosition';
-import { useVisibleTowns } from '../../hooks/useTileArchive';
+import { useMap } from '../../hooks/map/useMap';
+import { useVisibleTowns } from '../../hooks/map/useTileArchive';
+import { usePosition } from '../../hooks/spots/usePosition';
 import type { Town } from '../../lib/map/towns';
 import type { TileArchive } from '../../services/maps';
 import { MapMarker } from './MapMarker';

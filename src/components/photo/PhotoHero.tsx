@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
-import { HERO_TEXT_OVERLAP } from '../../hooks/useHeroLayout';
+import { HERO_TEXT_OVERLAP } from '../../hooks/photos/useHeroLayout';
 import { AppPressable } from '../common/AppPressable';
 import { DepthContours } from '../common/DepthContours';
 import { EdgeFade } from '../common/EdgeFade';

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors } from '../../constants/theme';
-import { usePhotoFile } from '../../hooks/usePhotoFile';
+import { usePhotoFile } from '../../hooks/photos/usePhotoFile';
 import { PhotoPlaceholder } from './PhotoPlaceholder';
 
 interface PhotoImageProps {

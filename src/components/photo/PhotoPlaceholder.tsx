@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../constants/theme';
-import type { PhotoFileState } from '../../hooks/usePhotoFile';
+import type { PhotoFileState } from '../../hooks/photos/usePhotoFile';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Spinner } from '../common/Spinner';

@@ -9,8 +9,8 @@ import {
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
-import type { CatchPhoto } from '../../domain/sessionTimeline';
-import { useFormatter } from '../../hooks/useFormatter';
+import type { CatchPhoto } from '../../domain/session/sessionTimeline';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { formatCatchTitle } from '../../i18n/formats/catchFormats';
 import { ScreenModal } from '../common/ScreenModal';
 import { PhotoViewerControls } from './PhotoViewerControls';

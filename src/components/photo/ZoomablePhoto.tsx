@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
-import { useZoomGesture } from '../../hooks/useZoomGesture';
+import { useZoomGesture } from '../../hooks/photos/useZoomGesture';
 import { PhotoImage } from './PhotoImage';
 
 interface ZoomablePhotoProps {

@@ -6,9 +6,9 @@ import {
   getTimerStatus,
   resolveTimer,
   type TimerStatus,
-} from '../../domain/timer';
-import { useClockValue } from '../../hooks/useClockValue';
-import { useTimerStatus } from '../../hooks/useTimerStatus';
+} from '../../domain/session/timer';
+import { useClockValue } from '../../hooks/common/useClockValue';
+import { useTimerStatus } from '../../hooks/session/useTimerStatus';
 import { formatClock } from '../../i18n/formats/formatClock';
 import { AppText } from '../common/AppText';
 

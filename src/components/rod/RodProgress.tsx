@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Rod } from '../../domain/records';
-import { getRemainingFraction } from '../../domain/timer';
-import { useClockValue } from '../../hooks/useClockValue';
+import { getRemainingFraction } from '../../domain/session/timer';
+import { useClockValue } from '../../hooks/common/useClockValue';
 import { ProgressBar } from '../common/ProgressBar';
 
 export function RodProgress({ rod }: { rod: Rod }): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { Rod } from '../../domain/records';
-import { useTimerStatus } from '../../hooks/useTimerStatus';
+import { useTimerStatus } from '../../hooks/session/useTimerStatus';
 import { AppText } from '../common/AppText';
 import { RodDot } from '../common/RodDot';
 import { RodCountdown } from './RodCountdown';

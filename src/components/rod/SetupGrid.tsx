@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { RodSetup } from '../../domain/records';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { AppText } from '../common/AppText';
 
 /** Lists the fields of `setup` that are filled in, in two columns. */

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../../constants/theme';
 import type { Rod } from '../../domain/records';
-import type { TimerStatus } from '../../domain/timer';
-import type { TimerCommandType } from '../../domain/timerCommands';
+import type { TimerStatus } from '../../domain/session/timer';
+import type { TimerCommandType } from '../../domain/session/timerCommands';
 import { IconButton } from '../common/IconButton';
 
 interface TimerButtonsProps {

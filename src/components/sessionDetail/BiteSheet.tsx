@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Bite } from '../../domain/records';
-import type { SessionDetail } from '../../domain/sessionDetail';
-import { useBiteForm } from '../../hooks/useBiteForm';
-import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
-import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
-import { useOpenCatchForm } from '../../hooks/useOpenCatchForm';
+import type { SessionDetail } from '../../domain/session/sessionDetail';
+import { useBiteForm } from '../../hooks/catches/useBiteForm';
+import { useOpenCatchForm } from '../../hooks/catches/useOpenCatchForm';
+import { useConfirmedDeletion } from '../../hooks/common/useConfirmedDeletion';
+import { useDiscardConfirmation } from '../../hooks/common/useDiscardGuard';
 import { deleteBite } from '../../lib/catches/biteChanges';
 import { EventTimeField } from '../catch/EventTimeField';
 import { RodField } from '../catch/RodField';

@@ -2,9 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
-import { groupCastsBySetup, sumCastDurations, type RodActivity } from '../../domain/rodActivity';
-import type { CountedCast } from '../../domain/sessionDetail';
-import { useFormatter } from '../../hooks/useFormatter';
+import {
+  groupCastsBySetup,
+  sumCastDurations,
+  type RodActivity,
+} from '../../domain/session/rodActivity';
+import type { CountedCast } from '../../domain/session/sessionDetail';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';

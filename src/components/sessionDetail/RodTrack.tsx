@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, colors, radii, sizes } from '../../constants/theme';
-import { mergeCastSpans, type RodActivity, type TimeSpan } from '../../domain/rodActivity';
+import { mergeCastSpans, type RodActivity, type TimeSpan } from '../../domain/session/rodActivity';
 import { Icon } from '../common/Icon';
 
 const LARGE_MARK_SIZE = 20;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SessionDetail } from '../../domain/sessionDetail';
-import { useCloneSession } from '../../hooks/useCloneSession';
-import { useDeleteSession } from '../../hooks/useDeleteSession';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useIsSessionEditable } from '../../hooks/useSessionDetail';
+import type { SessionDetail } from '../../domain/session/sessionDetail';
+import { useGoBack } from '../../hooks/common/useGoBack';
+import { useDeleteSession } from '../../hooks/session/useDeleteSession';
+import { useIsSessionEditable } from '../../hooks/session/useSessionDetail';
+import { useCloneSession } from '../../hooks/setup/useCloneSession';
 import { buildSessionCard } from '../../lib/sharing/buildSessionCard';
 import { IconButton } from '../common/IconButton';
 import { ShareButtons } from '../sharing/ShareButtons';

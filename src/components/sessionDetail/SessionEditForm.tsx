@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Spot } from '../../domain/records';
-import type { SessionDetail } from '../../domain/sessionDetail';
-import { useSessionEditForm } from '../../hooks/useSessionEditForm';
+import type { SessionDetail } from '../../domain/session/sessionDetail';
+import { useSessionEditForm } from '../../hooks/session/useSessionEditForm';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { FieldError } from '../common/FieldError';

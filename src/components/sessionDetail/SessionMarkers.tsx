@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Marker } from '../../domain/records';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { formatMarkerDetails } from '../../i18n/formats/setupFormats';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';

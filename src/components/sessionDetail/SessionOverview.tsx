@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import type { SessionDetail } from '../../domain/sessionDetail';
+import type { SessionDetail } from '../../domain/session/sessionDetail';
 import { PhotoHero } from '../photo/PhotoHero';
 import { RodsCard } from './RodsCard';
 import { SessionHeadline } from './SessionHeadline';

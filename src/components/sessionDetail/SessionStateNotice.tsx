@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Session } from '../../domain/records';
-import { useIsSessionEditable } from '../../hooks/useSessionDetail';
+import { useIsSessionEditable } from '../../hooks/session/useSessionDetail';
 import { SubscriptionNotice } from '../billing/SubscriptionNotice';
 import { Notice } from '../common/Notice';
 

@@ -2,7 +2,7 @@ import moment from 'moment';
 import type { ReactElement } from 'react';
 import type { NumberRange } from '../../domain/limits';
 import type { Session } from '../../domain/records';
-import { getTimeZoneShiftMinutes } from '../../domain/sessionTimes';
+import { getTimeZoneShiftMinutes } from '../../domain/session/sessionTimes';
 import { MINUTE_MS } from '../../domain/time';
 import { useServices } from '../../services/ServicesContext';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { Session } from '../../domain/records';
-import { useSessionTimeFormats } from '../../hooks/useSessionTimeFormats';
+import { useSessionTimeFormats } from '../../hooks/session/useSessionTimeFormats';
 import { useServices } from '../../services/ServicesContext';
 import { ListRow } from '../common/ListRow';
 import { SessionTimePicker } from './SessionTimePicker';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SessionDetail } from '../../domain/sessionDetail';
-import { useFormatter } from '../../hooks/useFormatter';
+import type { SessionDetail } from '../../domain/session/sessionDetail';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { formatCountStat, formatDurationStat, type Stat } from '../../i18n/formats/statFormats';
 import { StatRow } from '../common/StatRow';
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing, typography } from '../../constants/theme';
-import type { BiteItem, CatchItem } from '../../domain/sessionTimeline';
-import { useFormatter } from '../../hooks/useFormatter';
+import type { BiteItem, CatchItem } from '../../domain/session/sessionTimeline';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { RodDot } from '../common/RodDot';

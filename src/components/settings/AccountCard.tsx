@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../../constants/theme';
-import { useAccountContext } from '../../hooks/useAccount';
+import { useAccountContext } from '../../hooks/account/useAccount';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { DepthContours } from '../common/DepthContours';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccountContext } from '../../hooks/useAccount';
-import { useDeleteAccount } from '../../hooks/useAccountActions';
-import { useConfirmation } from '../../hooks/useConfirmation';
+import { useAccountContext } from '../../hooks/account/useAccount';
+import { useDeleteAccount } from '../../hooks/account/useAccountActions';
+import { useConfirmation } from '../../hooks/common/useConfirmation';
 import { classifySyncError } from '../../lib/sync/syncFailure';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';

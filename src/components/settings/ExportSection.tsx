@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors, sizes } from '../../constants/theme';
-import { useCsvExport } from '../../hooks/useCsvExport';
+import { useCsvExport } from '../../hooks/sharing/useCsvExport';
 import { CATCH_TABLE } from '../../lib/export/catchTable';
 import { SESSION_TABLE } from '../../lib/export/sessionTable';
 import { Icon } from '../common/Icon';

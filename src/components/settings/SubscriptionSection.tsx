@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Entitlement } from '../../domain/access';
-import { useSubscriptionManagement } from '../../hooks/useBilling';
-import { useEntitlement } from '../../hooks/useEntitlement';
-import { useFormatter } from '../../hooks/useFormatter';
+import type { Entitlement } from '../../domain/billing/access';
+import { useSubscriptionManagement } from '../../hooks/billing/useBilling';
+import { useEntitlement } from '../../hooks/billing/useEntitlement';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { joinParts } from '../../i18n/formats/joinParts';
 import type { Formatter } from '../../i18n/formatter';
 import { ListCard } from '../common/ListCard';

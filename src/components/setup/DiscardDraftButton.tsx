@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/theme';
-import { useConfirmation } from '../../hooks/useConfirmation';
-import { useDiscardDraft } from '../../hooks/useDraftMutations';
+import { useConfirmation } from '../../hooks/common/useConfirmation';
+import { useDiscardDraft } from '../../hooks/setup/useDraftMutations';
 import { TextButton } from '../common/TextButton';
 
 export function DiscardDraftButton(): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import type { RodPlan } from '../../domain/records';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { AppText } from '../common/AppText';
 import { PLOT_HEIGHT } from './distanceChartLayout';
 

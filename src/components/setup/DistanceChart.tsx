@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { colors, sizes, spacing } from '../../constants/theme';
 import type { Distance, MarkerPlan, SetupPlan } from '../../domain/records';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { AppText } from '../common/AppText';
 import { DistanceBar } from './DistanceBar';

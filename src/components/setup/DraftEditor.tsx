@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_MARKER_COUNT } from '../../domain/limits';
-import type { SessionDraft } from '../../domain/sessionDraft';
-import { useFormatter } from '../../hooks/useFormatter';
+import type { SessionDraft } from '../../domain/setup/sessionDraft';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { useServices } from '../../services/ServicesContext';
 import { Card } from '../common/Card';
 import { SectionHeader } from '../common/SectionHeader';

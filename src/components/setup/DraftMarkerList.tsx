@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MarkerPlan } from '../../domain/records';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { formatMarkerDetails } from '../../i18n/formats/setupFormats';
 import { Badge } from '../common/Badge';
 import { ListCard } from '../common/ListCard';

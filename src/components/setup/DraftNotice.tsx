@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccessGate } from '../../hooks/useEntitlement';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useSetupSources } from '../../hooks/useSetupQueries';
+import { useAccessGate } from '../../hooks/billing/useEntitlement';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { useSetupSources } from '../../hooks/setup/useSetupQueries';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { Notice } from '../common/Notice';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../../constants/theme';
 import { FISHING_TYPES } from '../../domain/records';
-import type { SessionFields } from '../../hooks/useNewSessionForm';
+import type { SessionFields } from '../../hooks/setup/useNewSessionForm';
 import { Chip } from '../common/Chip';
 import { ChipGroup } from '../common/ChipGroup';
 import { SectionHeader } from '../common/SectionHeader';

@@ -3,7 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import type { TackleField } from '../../domain/tackleOptions';
+import type { TackleField } from '../../domain/setup/tackleOptions';
 import { createGroupingKey } from '../../domain/text';
 import type { RodFormValues } from '../../lib/setup/setupSchemas';
 import { ChipGroup } from '../common/ChipGroup';

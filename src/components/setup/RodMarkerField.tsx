@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { MarkerPlan } from '../../domain/records';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type { RodFormValues } from '../../lib/setup/setupSchemas';
 import { AppText } from '../common/AppText';
 import { ChipGroup } from '../common/ChipGroup';

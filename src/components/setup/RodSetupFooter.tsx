@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../../hooks/useConfirmation';
-import { useLatestDraft } from '../../hooks/useDraftMutations';
-import { useLogMutation } from '../../hooks/useLogMutation';
-import { useStartSession } from '../../hooks/useStartSession';
-import { useToast } from '../../hooks/useToast';
+import { useConfirmation } from '../../hooks/common/useConfirmation';
+import { useToast } from '../../hooks/common/useToast';
+import { useLogMutation } from '../../hooks/log/useLogMutation';
+import { useStartSession } from '../../hooks/session/useStartSession';
+import { useLatestDraft } from '../../hooks/setup/useDraftMutations';
 import { saveDefaultSetup } from '../../lib/setup/defaultSetup';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';

@@ -6,11 +6,11 @@ import {
   applySuggestion,
   listMissingMarkers,
   undoSuggestion,
-} from '../../domain/draftChanges';
-import type { SessionDraft } from '../../domain/sessionDraft';
-import { useChangeDraft } from '../../hooks/useDraftMutations';
-import { useRodDefaults } from '../../hooks/useRodDefaults';
-import { useLastMarkers } from '../../hooks/useSetupQueries';
+} from '../../domain/setup/draftChanges';
+import type { SessionDraft } from '../../domain/setup/sessionDraft';
+import { useChangeDraft } from '../../hooks/setup/useDraftMutations';
+import { useRodDefaults } from '../../hooks/setup/useRodDefaults';
+import { useLastMarkers } from '../../hooks/setup/useSetupQueries';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { Notice } from '../common/Notice';
 import { SuggestionBanner } from './SuggestionBanner';

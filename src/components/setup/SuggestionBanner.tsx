@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SetupSuggestion } from '../../domain/setupSuggestion';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useSetupSuggestion } from '../../hooks/useSetupQueries';
+import type { SetupSuggestion } from '../../domain/setup/setupSuggestion';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { useSetupSuggestion } from '../../hooks/setup/useSetupQueries';
 import { formatEvidence } from '../../i18n/formats/setupFormats';
 import { Notice } from '../common/Notice';
 

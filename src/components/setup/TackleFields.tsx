@@ -5,8 +5,8 @@ import {
   TACKLE_FIELDS,
   type Tackle,
   type TackleField,
-} from '../../domain/tackleOptions';
-import { useRecentTackle } from '../../hooks/useSetupQueries';
+} from '../../domain/setup/tackleOptions';
+import { useRecentTackle } from '../../hooks/setup/useSetupQueries';
 import { PresetTextField } from './PresetTextField';
 
 /** Each field offers the values on `sessionRods`, then recently used ones, then common ones. */

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import { usePhotoFile } from '../../hooks/usePhotoFile';
+import { usePhotoFile } from '../../hooks/photos/usePhotoFile';
 import { EdgeFade } from '../common/EdgeFade';
 import { CARD_HEADER_HEIGHT, CardBackdrop } from './CardBackdrop';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CatchPhoto } from '../../domain/sessionTimeline';
-import { usePhotoFile } from '../../hooks/usePhotoFile';
-import { useShareImage } from '../../hooks/useSharing';
+import type { CatchPhoto } from '../../domain/session/sessionTimeline';
+import { usePhotoFile } from '../../hooks/photos/usePhotoFile';
+import { useShareImage } from '../../hooks/sharing/useSharing';
 import { createImageFileName } from '../../lib/sharing/fileNames';
 import { IconButton } from '../common/IconButton';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import type { ShareOptions } from '../../domain/shareOptions';
-import { useSaveShareOptions } from '../../hooks/useSharing';
+import { useSaveShareOptions } from '../../hooks/sharing/useSharing';
 import { formatCaption, redactCard, type ShareCard } from '../../lib/sharing/shareCard';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import type { PositionRequest } from '../../hooks/usePosition';
+import type { PositionRequest } from '../../hooks/spots/usePosition';
 import { useServices } from '../../services/ServicesContext';
 import { Notice } from '../common/Notice';
 

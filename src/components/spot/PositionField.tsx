@@ -2,12 +2,11 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-
 import { spacing } from '../../constants/theme';
-import { formatCoordinates, parseCoordinates } from '../../domain/coordinates';
-import type { SpotFormValues, SpotInput } from '../../domain/spotForm';
-import type { PositionRequest } from '../../hooks/usePosition';
-import { useHasMap } from '../../hooks/useMap';
+import { formatCoordinates, parseCoordinates } from '../../domain/spots/coordinates';
+import type { SpotFormValues, SpotInput } from '../../domain/spots/spotForm';
+import { useHasMap } from '../../hooks/map/useMap';
+import type { PositionRequest } from '../../hooks/spots/usePosition';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { TextField } from '../common/TextField';

@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { Coordinates } from '../../domain/records';
-import { usePosition } from '../../hooks/usePosition';
-import { useSpotSummaries } from '../../hooks/useSpotSummaries';
+import { usePosition } from '../../hooks/spots/usePosition';
+import { useSpotSummaries } from '../../hooks/spots/useSpotSummaries';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { ScreenModal } from '../common/ScreenModal';
 import { CrosshairMap } from '../map/CrosshairMap';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { radii } from '../../constants/theme';
 import type { Coordinates } from '../../domain/records';
 import { Crosshair } from '../map/Crosshair';

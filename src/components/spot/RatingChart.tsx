@@ -3,11 +3,10 @@ import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline, Text } from 'react-native-svg';
-
 import { colors, typography } from '../../constants/theme';
 import { RATING_RANGE } from '../../domain/limits';
-import type { RatedSession } from '../../domain/ratingHistory';
-import { useFormatter } from '../../hooks/useFormatter';
+import type { RatedSession } from '../../domain/spots/ratingHistory';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { AppText } from '../common/AppText';
 
 const CHART_HEIGHT = 88;

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
-import type { RatingHistory } from '../../domain/ratingHistory';
-import { useFormatter } from '../../hooks/useFormatter';
+import type { RatingHistory } from '../../domain/spots/ratingHistory';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { SectionHeader } from '../common/SectionHeader';

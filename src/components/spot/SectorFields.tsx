@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { type Control, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { colors, sizes, spacing } from '../../constants/theme';
 import { MAX_SECTOR_COUNT } from '../../domain/limits';
-import { BLANK_SECTOR, type SpotFormValues, type SpotInput } from '../../domain/spotForm';
+import { BLANK_SECTOR, type SpotFormValues, type SpotInput } from '../../domain/spots/spotForm';
 import { AppText } from '../common/AppText';
 import { FormTextField } from '../common/FormTextField';
 import { IconButton } from '../common/IconButton';

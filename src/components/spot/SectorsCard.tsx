@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { spacing } from '../../constants/theme';
-import type { SectorTotals } from '../../domain/sectors';
-import { getCatchRate, isSmallSample } from '../../domain/setupRanking';
-import { useCollapsedList } from '../../hooks/useCollapsedList';
-import { useFormatter } from '../../hooks/useFormatter';
+import { getCatchRate, isSmallSample } from '../../domain/setup/setupRanking';
+import type { SectorTotals } from '../../domain/spots/sectors';
+import { useCollapsedList } from '../../hooks/common/useCollapsedList';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { formatRate } from '../../i18n/formats/analyticsFormats';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { AppText } from '../common/AppText';

@@ -2,11 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { spacing } from '../../constants/theme';
-import type { SessionSummary } from '../../domain/sessionSummary';
-import type { SpotSummary } from '../../domain/spotSummary';
-import { useSpotSessions } from '../../hooks/useSpotSessions';
+import type { SessionSummary } from '../../domain/session/sessionSummary';
+import type { SpotSummary } from '../../domain/spots/spotSummary';
+import { useSpotSessions } from '../../hooks/spots/useSpotSessions';
 import { EmptyState } from '../common/EmptyState';
 import { QueryView } from '../common/QueryView';
 import { ScreenContainer } from '../common/ScreenContainer';

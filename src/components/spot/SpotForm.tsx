@@ -3,11 +3,10 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import type { Spot } from '../../domain/records';
-import type { SpotFormValues, SpotInput } from '../../domain/spotForm';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { usePositionRequest } from '../../hooks/usePosition';
+import type { SpotFormValues, SpotInput } from '../../domain/spots/spotForm';
+import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
+import { usePositionRequest } from '../../hooks/spots/usePosition';
 import { createSpotSchema } from '../../lib/spots/spotSchema';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { colors } from '../../constants/theme';
-import { formatCoordinates } from '../../domain/coordinates';
-import type { SpotSummary } from '../../domain/spotSummary';
-import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
-import { useAccessGate } from '../../hooks/useEntitlement';
-import { useGoBack } from '../../hooks/useGoBack';
+import { formatCoordinates } from '../../domain/spots/coordinates';
+import type { SpotSummary } from '../../domain/spots/spotSummary';
+import { useAccessGate } from '../../hooks/billing/useEntitlement';
+import { useConfirmedDeletion } from '../../hooks/common/useConfirmedDeletion';
+import { useGoBack } from '../../hooks/common/useGoBack';
 import { deleteSpot } from '../../lib/spots/spotChanges';
 import { IconButton } from '../common/IconButton';
 import { HeroHeader } from '../photo/HeroHeader';

@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { spacing } from '../../constants/theme';
-import type { SpotSummary } from '../../domain/spotSummary';
+import type { SpotSummary } from '../../domain/spots/spotSummary';
 import { Divider } from '../common/Divider';
 import { SpotRow } from './SpotRow';
 

@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { sortByRating, type SpotSummary } from '../../domain/spotSummary';
-import { useHasMap } from '../../hooks/useMap';
-import { useIsFirstSyncRunning } from '../../hooks/useSync';
+import { sortByRating, type SpotSummary } from '../../domain/spots/spotSummary';
+import { useHasMap } from '../../hooks/map/useMap';
+import { useIsFirstSyncRunning } from '../../hooks/sync/useSync';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';

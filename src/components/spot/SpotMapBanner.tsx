@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { spacing } from '../../constants/theme';
-import type { SpotSummary } from '../../domain/spotSummary';
+import type { SpotSummary } from '../../domain/spots/spotSummary';
 import { EdgeFade } from '../common/EdgeFade';
 import { MapMarker } from '../map/MapMarker';
 import { OfflineMap } from '../map/OfflineMap';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { SpotSummary } from '../../domain/spotSummary';
+import type { SpotSummary } from '../../domain/spots/spotSummary';
 import { BottomSheet } from '../common/BottomSheet';
 import { SpotRow } from './SpotRow';
 

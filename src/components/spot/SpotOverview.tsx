@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { colors, spacing } from '../../constants/theme';
-import { formatCoordinates } from '../../domain/coordinates';
-import type { SpotSummary } from '../../domain/spotSummary';
-import { useAccessGate } from '../../hooks/useEntitlement';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useSpotCatchTotals } from '../../hooks/useSpotStatistics';
+import { formatCoordinates } from '../../domain/spots/coordinates';
+import type { SpotSummary } from '../../domain/spots/spotSummary';
+import { useAccessGate } from '../../hooks/billing/useEntitlement';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { useSpotCatchTotals } from '../../hooks/spots/useSpotStatistics';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import type { SpotSummary } from '../../domain/spotSummary';
-import { useFormatter } from '../../hooks/useFormatter';
+import type { SpotSummary } from '../../domain/spots/spotSummary';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { ListRow } from '../common/ListRow';
 import { RadioRow } from '../common/RadioRow';

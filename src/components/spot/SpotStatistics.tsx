@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-
-import { useRatingHistory, useSectorRanking } from '../../hooks/useSpotStatistics';
+import { useRatingHistory, useSectorRanking } from '../../hooks/spots/useSpotStatistics';
 import { QueryView } from '../common/QueryView';
 import { RatingHistoryCard } from './RatingHistoryCard';
 import { SectorsCard } from './SectorsCard';

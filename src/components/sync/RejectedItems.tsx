@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type { UploadBacklog } from '../../lib/sync/syncStatus';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useRejectedRecords } from '../../hooks/useSync';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { useRejectedRecords } from '../../hooks/sync/useSync';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { ListCard } from '../common/ListCard';

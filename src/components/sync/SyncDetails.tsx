@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useClockValue } from '../../hooks/useClockValue';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useClockValue } from '../../hooks/common/useClockValue';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type { UploadBacklog } from '../../lib/sync/syncStatus';
 import { AppText } from '../common/AppText';
 

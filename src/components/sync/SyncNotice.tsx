@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSessionCount, useSyncNoticeStatus } from '../../hooks/useSync';
+import { useSessionCount, useSyncNoticeStatus } from '../../hooks/sync/useSync';
 import { Notice } from '../common/Notice';
 import { SYNC_STATUS_ICONS } from './statusIcons';
 

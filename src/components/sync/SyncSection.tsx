@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUploadBacklog } from '../../hooks/useSync';
+import { useUploadBacklog } from '../../hooks/sync/useSync';
 import { QueryView } from '../common/QueryView';
 import { SectionHeader } from '../common/SectionHeader';
 import { RejectedItems } from './RejectedItems';

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../constants/theme';
-import { getMoonPhase } from '../../domain/astronomy';
+import type { Coordinates } from '../../domain/records';
+import { getMoonPhase } from '../../domain/weather/astronomy';
 import type {
   AvailableWeather,
   CatchWeather,
   MissingWeatherStatus,
-} from '../../domain/catchWeather';
-import type { Coordinates } from '../../domain/records';
-import { useWeatherFormats } from '../../hooks/useWeatherFormats';
+} from '../../domain/weather/catchWeather';
+import { useWeatherFormats } from '../../hooks/weather/useWeatherFormats';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';

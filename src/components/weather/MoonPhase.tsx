@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { colors, sizes, spacing } from '../../constants/theme';
-import { getMoonPhaseName } from '../../domain/astronomy';
+import { getMoonPhaseName } from '../../domain/weather/astronomy';
 import { AppText } from '../common/AppText';
 
 interface MoonPhaseProps {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import type { WeatherReadings } from '../../domain/weather';
+import type { WeatherReadings } from '../../domain/weather/weather';
 import { AppText } from '../common/AppText';
 import { useReadingItems } from './useReadingItems';
 

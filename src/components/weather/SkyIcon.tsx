@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { colors } from '../../constants/theme';
-import type { Sky } from '../../domain/weather';
+import type { Sky } from '../../domain/weather/weather';
 import { Icon, type IconName } from '../common/Icon';
 
 const SKY_ICONS: Record<Sky, IconName> = {

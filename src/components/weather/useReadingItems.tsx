@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PressureTrend, WeatherReadings } from '../../domain/weather';
-import { useWeatherFormats } from '../../hooks/useWeatherFormats';
+import type { PressureTrend, WeatherReadings } from '../../domain/weather/weather';
+import { useWeatherFormats } from '../../hooks/weather/useWeatherFormats';
 import type { IconName } from '../common/Icon';
 import { ReadingIcon, WindArrow } from './ReadingIcons';
 

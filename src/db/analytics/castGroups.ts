@@ -1,8 +1,8 @@
 import type { RodSetup } from '../../domain/records';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
-import { CAST_END_SQL } from '../castDuration';
 import type { SqlExecutor } from '../database';
 import { readInBatches } from '../readInBatches';
+import { CAST_END_SQL } from '../session/castDuration';
 import { CANDIDATE_SESSION_SQL, type ReportScope } from './scope';
 
 const SESSIONS_PER_BATCH = 1000;

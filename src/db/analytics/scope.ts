@@ -2,7 +2,11 @@ import type { AnalyticsFilter } from '../../domain/analytics/report';
 import { getLocalBounds } from '../../domain/dateRange';
 import type { FishingType } from '../../domain/records';
 import { MINUTE_MS } from '../../domain/time';
-import { MAX_DURATION_SQL, MAX_UTC_OFFSET_MS, SESSION_OVERLAP_SQL } from '../sessionTimeSql';
+import {
+  MAX_DURATION_SQL,
+  MAX_UTC_OFFSET_MS,
+  SESSION_OVERLAP_SQL,
+} from '../session/sessionTimeSql';
 
 /** The parameters that the SQL fragments of this module bind. */
 export type ReportScope = {

@@ -1,7 +1,7 @@
 import type { DateRange } from '../../domain/dateRange';
 import { SECOND_MS } from '../../domain/time';
 import type { SqlExecutor } from '../database';
-import { LOCAL_START_SQL } from '../sessionTimeSql';
+import { LOCAL_START_SQL } from '../session/sessionTimeSql';
 import { SPOT_AND_TYPE_SQL, type ReportScope } from './scope';
 
 const START_DAY_SQL = `date((${LOCAL_START_SQL}) / ${SECOND_MS}, 'unixepoch')`;

@@ -1,8 +1,8 @@
 import type { Session } from '../../domain/records';
-import type { SessionSummary } from '../../domain/sessionSummary';
+import type { SessionSummary } from '../../domain/session/sessionSummary';
 import { HOUR_MS } from '../../domain/time';
-import { CAST_END_SQL } from '../castDuration';
 import type { SqlExecutor } from '../database';
+import { CAST_END_SQL } from '../session/castDuration';
 
 export type SessionExportRow = Omit<SessionSummary, 'id' | 'coverPhotoId'> &
   Pick<Session, 'fishingType'> & {

@@ -1,5 +1,5 @@
 import { greatest, range, sum } from 'd3-array';
-import { calculateRatePerRodHour, isSmallSample } from '../setupRanking';
+import { calculateRatePerRodHour, isSmallSample } from '../setup/setupRanking';
 import type { BiteSample } from './report';
 
 export const HOURS_PER_DAY = 24;

@@ -1,6 +1,6 @@
 import type { DateRange } from '../dateRange';
 import type { Catch, FishingType, RodSetup } from '../records';
-import type { SetupSample } from '../setupRanking';
+import type { SetupSample } from '../setup/setupRanking';
 
 /** A null `spotId` or `fishingType` matches every session. */
 export interface AnalyticsFilter {

@@ -1,5 +1,5 @@
 import { groups, max, sum } from 'd3-array';
-import { getCatchRate, isSmallSample, rankSetups, type SetupSample } from '../setupRanking';
+import { getCatchRate, isSmallSample, rankSetups, type SetupSample } from '../setup/setupRanking';
 import { createGroupingKey } from '../text';
 import type { SetupTotals } from './report';
 

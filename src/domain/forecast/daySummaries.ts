@@ -1,6 +1,6 @@
 import { group, max, mean, min, sum } from 'd3-array';
 import { getLocalDay } from '../dateRange';
-import { classifySky, type Sky } from '../weather';
+import { classifySky, type Sky } from '../weather/weather';
 import { findBestWindows, type BestWindow } from './bestWindows';
 import type { Forecast, ForecastDay, SpotTime } from './forecast';
 import { containsTime, findBestHour, scoreHours, type ScoredHour } from './scoredHours';

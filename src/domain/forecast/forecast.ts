@@ -1,5 +1,5 @@
 import type { Coordinates } from '../records';
-import type { HourlyWeather } from '../weather';
+import type { HourlyWeather } from '../weather/weather';
 
 /** An instant with the UTC offset of the spot at that instant. */
 export interface SpotTime {

@@ -1,4 +1,4 @@
-import type { SpotWithLastVisit, WithDistance } from '../spotSummary';
+import type { SpotWithLastVisit, WithDistance } from '../spots/spotSummary';
 
 /**
  * Returns the nearest spot, or without a position the last fished one, or else the newest.

@@ -1,7 +1,6 @@
 import { greatest } from 'd3-array';
-import { calculateActivityScore, isDawnOrDusk, type Activity } from '../activityScore';
-import { isBeforeSolarNoon, isSunUp } from '../astronomy';
 import { HOUR_MS } from '../time';
+import { isBeforeSolarNoon, isSunUp } from '../weather/astronomy';
 import {
   classifySky,
   getPressureTrend,
@@ -9,7 +8,8 @@ import {
   type HourlyWeather,
   type PressureTrend,
   type Sky,
-} from '../weather';
+} from '../weather/weather';
+import { calculateActivityScore, isDawnOrDusk, type Activity } from './activityScore';
 import type { Forecast, SpotTime } from './forecast';
 
 type DayPart = 'dawn' | 'day' | 'dusk' | 'night';

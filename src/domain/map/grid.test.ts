@@ -1,4 +1,4 @@
-import { getMetresBetween } from '../coordinates';
+import { getMetresBetween } from '../spots/coordinates';
 import { getGridOpacity, getGridOrigin, getMapScale } from './grid';
 import { getCoordinatesAtOffset, type Viewport } from './viewport';
 

@@ -1,5 +1,5 @@
 import type { Catch } from '../../domain/records';
-import type { SessionSummary } from '../../domain/sessionSummary';
+import type { SessionSummary } from '../../domain/session/sessionSummary';
 import type { Formatter } from '../formatter';
 import { joinParts } from './joinParts';
 

@@ -1,4 +1,4 @@
-import type { Activity, ActivityFactor } from '../../domain/activityScore';
+import type { Activity, ActivityFactor } from '../../domain/forecast/activityScore';
 import type { DaySummary } from '../../domain/forecast/daySummaries';
 import type { SpotTime } from '../../domain/forecast/forecast';
 import type { Outlook } from '../../domain/forecast/outlook';

@@ -1,6 +1,6 @@
 import type { MarkerPlan, RodSetup } from '../../domain/records';
-import { isSmallSample } from '../../domain/setupRanking';
-import type { SlotSuggestion } from '../../domain/setupSuggestion';
+import { isSmallSample } from '../../domain/setup/setupRanking';
+import type { SlotSuggestion } from '../../domain/setup/setupSuggestion';
 import type { Formatter } from '../formatter';
 import { joinParts } from './joinParts';
 

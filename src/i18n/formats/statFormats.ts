@@ -1,4 +1,4 @@
-import type { SessionDetail } from '../../domain/sessionDetail';
+import type { SessionDetail } from '../../domain/session/sessionDetail';
 import type { Formatter } from '../formatter';
 
 export interface Stat {

@@ -1,4 +1,8 @@
-import { getCompassPoint, type PressureTrend, type WeatherReadings } from '../../domain/weather';
+import {
+  getCompassPoint,
+  type PressureTrend,
+  type WeatherReadings,
+} from '../../domain/weather/weather';
 import type { Formatter } from '../formatter';
 import { joinParts } from './joinParts';
 

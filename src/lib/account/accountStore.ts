@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { setBearerToken } from '../../api/client';
-import { hasUnsyncedData } from '../../db/unsyncedCounts';
+import { hasUnsyncedData } from '../../db/sync/unsyncedCounts';
 import type { Services } from '../../services/services';
 import {
   deleteCredentials,

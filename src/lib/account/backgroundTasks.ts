@@ -1,8 +1,8 @@
 import { cancelAllAlerts, startAlertScheduling } from '../alerts/alertScheduling';
 import { startEntitlementRefresh } from '../billing/entitlementRefresh';
 import { startCatchDraftCleanup } from '../catches/draftCleanup';
-import { clearRodSnapshot, startSnapshotPublishing } from '../rodSnapshot/snapshotPublishing';
 import { startPhotoFileCleanup } from '../photos/photoFileCleanup';
+import { clearRodSnapshot, startSnapshotPublishing } from '../rodSnapshot/snapshotPublishing';
 import { startSyncScheduler } from '../sync/syncScheduler';
 import { startWeatherScheduler } from '../weather/weatherScheduler';
 import type { AccountContext } from './accountContext';

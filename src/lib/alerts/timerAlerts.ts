@@ -1,4 +1,4 @@
-import { listControlledSessions } from '../../db/controlledSessions';
+import { listControlledSessions } from '../../db/session/controlledSessions';
 import { listSessionRods } from '../../db/tables/rods';
 import type { Rod } from '../../domain/records';
 import type { Formatter } from '../../i18n/formatter';

@@ -9,7 +9,7 @@ import { listSpeciesTotals } from '../../db/analytics/species';
 import { getTotals } from '../../db/analytics/totals';
 import type { SqlExecutor } from '../../db/database';
 import type { AnalyticsFilter, AnalyticsReport } from '../../domain/analytics/report';
-import { rankSetups } from '../../domain/setupRanking';
+import { rankSetups } from '../../domain/setup/setupRanking';
 
 /** Uses no transaction, so a rod command from the watch waits for one statement at most. */
 export async function loadAnalyticsReport(

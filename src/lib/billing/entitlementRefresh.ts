@@ -1,6 +1,6 @@
 import pTimeout from 'p-timeout';
 import { readEntitlement, writeEntitlement } from '../../db/entitlement';
-import type { Entitlement } from '../../domain/access';
+import type { Entitlement } from '../../domain/billing/access';
 import type { AccountContext } from '../account/accountContext';
 import { startEventTask, type StopTask } from '../account/startEventTask';
 import { STORE_QUERY_TIMEOUT_MS } from './storeTimeouts';

@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
 import pTimeout, { TimeoutError } from 'p-timeout';
-import { hasFullAccess, type PlanId } from '../../domain/access';
-import { PLAN_MONTH_COUNTS } from '../../domain/subscription';
+import { hasFullAccess, type PlanId } from '../../domain/billing/access';
+import { PLAN_MONTH_COUNTS } from '../../domain/billing/subscription';
 import { StoreUnavailableError, type Billing, type Plan } from '../../services/billing';
 import type { AccountContext } from '../account/accountContext';
 import { cacheEntitlement, refreshEntitlement } from './entitlementRefresh';

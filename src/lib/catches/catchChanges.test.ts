@@ -15,7 +15,7 @@ import { buildWeatherSnapshot } from '../../../test/weather/weatherBuilders';
 import { findRecord } from '../../db/records';
 import { listSessionBites } from '../../db/tables/bites';
 import { listCatchPhotos } from '../../db/tables/photos';
-import type { CatchInput } from '../../domain/catchForm';
+import type { CatchInput } from '../../domain/catches/catchForm';
 import type { Session } from '../../domain/records';
 import { MINUTE_MS } from '../../domain/time';
 import { deleteBite } from './biteChanges';

@@ -1,7 +1,7 @@
-import { deleteCatchDraft } from '../../db/catchDrafts';
-import { markSessionControlled } from '../../db/controlledSessions';
+import { deleteCatchDraft } from '../../db/catches/catchDrafts';
 import { findRecord, getRecord } from '../../db/records';
-import type { CatchInput } from '../../domain/catchForm';
+import { markSessionControlled } from '../../db/session/controlledSessions';
+import type { CatchInput } from '../../domain/catches/catchForm';
 import { hasEditedFields, pickEditedFields } from '../../domain/editedFields';
 import type { Bite, Catch, Session } from '../../domain/records';
 import type { AccountContext } from '../account/accountContext';

@@ -1,6 +1,6 @@
-import { readCatchDraft } from '../../db/catchDrafts';
+import { readCatchDraft } from '../../db/catches/catchDrafts';
+import { listRecentSpecies } from '../../db/catches/recentSpecies';
 import type { SqlExecutor } from '../../db/database';
-import { listRecentSpecies } from '../../db/recentSpecies';
 import { findRecord } from '../../db/records';
 import { findLastCatch } from '../../db/tables/catches';
 import { listCatchPhotos } from '../../db/tables/photos';
@@ -10,7 +10,7 @@ import {
   type CatchDraft,
   type CatchFormTarget,
   type EventTime,
-} from '../../domain/catchForm';
+} from '../../domain/catches/catchForm';
 import type { Bite, Catch, Photo, Rod, Session } from '../../domain/records';
 import type { AccountContext } from '../account/accountContext';
 import { findAttachableBite } from './rodEvents';

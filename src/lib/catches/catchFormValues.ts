@@ -1,7 +1,7 @@
-import type { CatchFormValues, EventTime } from '../../domain/catchForm';
+import type { CatchFormValues, EventTime } from '../../domain/catches/catchForm';
+import { getDefaultSpecies } from '../../domain/catches/speciesSearch';
+import { createEmptyWeightInput, createWeightInput } from '../../domain/catches/weightInput';
 import type { Bite } from '../../domain/records';
-import { getDefaultSpecies } from '../../domain/speciesSearch';
-import { createEmptyWeightInput, createWeightInput } from '../../domain/weightInput';
 import type { Formatter } from '../../i18n/formatter';
 import type { CatchFormSource } from './catchFormSource';
 

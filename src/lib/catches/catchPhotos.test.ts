@@ -1,6 +1,6 @@
 import { insertCatch, insertEndedSession } from '../../../test/catchFixtures';
 import { createTestContext } from '../../../test/createTestContext';
-import { findNextUploadId } from '../../db/photoFiles';
+import { findNextUploadId } from '../../db/sync/photoFiles';
 import { deleteUnsavedPhotoFiles, importPhotos } from './catchPhotos';
 
 async function setUpSavedPhoto() {

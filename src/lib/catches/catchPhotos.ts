@@ -1,4 +1,4 @@
-import { queuePhotoUploads } from '../../db/photoFiles';
+import { queuePhotoUploads } from '../../db/sync/photoFiles';
 import { listCatchPhotos, listPhotosByIds } from '../../db/tables/photos';
 import { assertInRange, MAX_PHOTO_COUNT } from '../../domain/limits';
 import type { Catch } from '../../domain/records';

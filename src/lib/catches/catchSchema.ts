@@ -1,9 +1,13 @@
 import { z } from 'zod';
-import type { CatchFormValues, CatchInput } from '../../domain/catchForm';
+import type { CatchFormValues, CatchInput } from '../../domain/catches/catchForm';
+import {
+  parseWeightInput,
+  WEIGHT_INPUT_RANGES,
+  type WeightInput,
+} from '../../domain/catches/weightInput';
 import { LENGTH_CM_RANGE, MAX_NOTE_LENGTH } from '../../domain/limits';
 import type { WeightUnit } from '../../domain/records';
 import { removeInvalidCharacters } from '../../domain/text';
-import { parseWeightInput, WEIGHT_INPUT_RANGES, type WeightInput } from '../../domain/weightInput';
 import { createFormatter, type Formatter } from '../../i18n/formatter';
 import { createOptionalNumberSchema } from '../fieldSchemas';
 

@@ -1,6 +1,6 @@
-import { deleteCatchDraft, listCatchDrafts } from '../../db/catchDrafts';
+import { deleteCatchDraft, listCatchDrafts } from '../../db/catches/catchDrafts';
 import { findRecord } from '../../db/records';
-import type { CatchDraft } from '../../domain/catchForm';
+import type { CatchDraft } from '../../domain/catches/catchForm';
 import type { AccountContext } from '../account/accountContext';
 import { startEventTask, type StopTask } from '../account/startEventTask';
 import { deleteUnsavedPhotoFiles } from './catchPhotos';

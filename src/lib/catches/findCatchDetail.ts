@@ -1,10 +1,10 @@
 import { listPersonalBests } from '../../db/analytics/personalBests';
 import { findRecord, getRecord } from '../../db/records';
-import { listSessionSummaries } from '../../db/sessionSummaries';
+import { listSessionSummaries } from '../../db/session/sessionSummaries';
 import { listCatchPhotos } from '../../db/tables/photos';
-import { describeCatchWeather, type CatchWeather } from '../../domain/catchWeather';
 import type { Cast, Catch, Photo, Rod, Spot } from '../../domain/records';
-import type { SessionSummary } from '../../domain/sessionSummary';
+import type { SessionSummary } from '../../domain/session/sessionSummary';
+import { describeCatchWeather, type CatchWeather } from '../../domain/weather/catchWeather';
 import type { AccountContext } from '../account/accountContext';
 
 export interface CatchDetail {

@@ -2,12 +2,12 @@ import type { SqlExecutor } from '../../db/database';
 import { findLatestBite } from '../../db/tables/bites';
 import { findCastAtTime, listRecentCasts } from '../../db/tables/casts';
 import { listSessionCatches } from '../../db/tables/catches';
-import { canAttachCatch } from '../../domain/biteAttachment';
-import type { CatchDetails } from '../../domain/catchForm';
+import { canAttachCatch } from '../../domain/catches/biteAttachment';
+import type { CatchDetails } from '../../domain/catches/catchForm';
 import { RuleError } from '../../domain/errors';
 import { assertInRange, isInRange, LENGTH_CM_RANGE, WEIGHT_KG_RANGE } from '../../domain/limits';
 import type { Bite, Catch, Rod, RodEvent, Session } from '../../domain/records';
-import { getEventTimeRange, getLocalUtcOffsetMinutes } from '../../domain/sessionTimes';
+import { getEventTimeRange, getLocalUtcOffsetMinutes } from '../../domain/session/sessionTimes';
 import { getUtcOffsetMinutes } from '../../domain/time';
 import type { LogWriter } from '../log/writeLog';
 

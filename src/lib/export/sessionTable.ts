@@ -1,6 +1,6 @@
 import { listSessionExportRows, type SessionExportRow } from '../../db/export/sessionRows';
 import type { FishingType } from '../../domain/records';
-import { getLocalUtcOffsetMinutes } from '../../domain/sessionTimes';
+import { getLocalUtcOffsetMinutes } from '../../domain/session/sessionTimes';
 import { MINUTE_MS } from '../../domain/time';
 import type { Formatter } from '../../i18n/formatter';
 import { convertWeight, roundToDecimals, type CsvColumn, type CsvTable } from './csvTable';

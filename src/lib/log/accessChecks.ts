@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '../../db/database';
 import { readEntitlement } from '../../db/entitlement';
-import { canEditSession, hasFullAccess } from '../../domain/access';
+import { canEditSession, hasFullAccess } from '../../domain/billing/access';
 import { RuleError } from '../../domain/errors';
 import type { Session } from '../../domain/records';
 

@@ -1,5 +1,5 @@
-import { strFromU8, unzipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
+import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { TILE_COLORS } from '../../constants/mapTiles';
 import { projectCoordinates, TILE_SIZE } from '../../domain/map/projection';

@@ -1,5 +1,5 @@
-import { strToU8, zipSync } from 'fflate';
 import { randomBytes } from 'node:crypto';
+import { strToU8, zipSync } from 'fflate';
 import { unzipInChunks } from './unzipInChunks';
 
 const FILES = {

@@ -1,6 +1,5 @@
 import { sum } from 'd3-array';
 import { Unzip, UnzipInflate } from 'fflate';
-
 import { yieldToEventLoop } from '../yieldToEventLoop';
 
 const CHUNK_BYTE_COUNT = 32 * 1024;

@@ -1,6 +1,6 @@
 import { downloadPhoto } from '../../api/photos';
-import { writeUploadState } from '../../db/photoFiles';
 import { findRecord } from '../../db/records';
+import { writeUploadState } from '../../db/sync/photoFiles';
 import type { AccountContext } from '../account/accountContext';
 
 export type PhotoFile =

@@ -1,4 +1,4 @@
-import { deletePhotoFileRow, listOrphanedFileIds } from '../../db/photoFiles';
+import { deletePhotoFileRow, listOrphanedFileIds } from '../../db/sync/photoFiles';
 import type { AccountContext } from '../account/accountContext';
 import { startEventTask, type StopTask } from '../account/startEventTask';
 

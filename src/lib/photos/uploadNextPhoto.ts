@@ -1,7 +1,7 @@
 import { getApiErrorCode, type ApiErrorCode } from '../../api/errors';
 import { uploadPhoto } from '../../api/photos';
-import { deletePhotoFileRow, findNextUploadId, writeUploadState } from '../../db/photoFiles';
 import { findRecord } from '../../db/records';
+import { deletePhotoFileRow, findNextUploadId, writeUploadState } from '../../db/sync/photoFiles';
 import type { AccountContext } from '../account/accountContext';
 import { writeLog } from '../log/writeLog';
 import { canUpload } from '../sync/canUpload';

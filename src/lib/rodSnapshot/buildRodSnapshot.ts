@@ -1,7 +1,7 @@
 import { SPECIES_KEYS } from '../../constants/species';
 import type { Rod } from '../../domain/records';
-import type { RodSnapshot, SnapshotLabels, SnapshotRod } from '../../domain/rodSnapshot';
-import type { SessionSummary } from '../../domain/sessionSummary';
+import type { SessionSummary } from '../../domain/session/sessionSummary';
+import type { RodSnapshot, SnapshotLabels, SnapshotRod } from '../../domain/widgets/rodSnapshot';
 import { formatClock } from '../../i18n/formats/formatClock';
 import type { Formatter } from '../../i18n/formatter';
 import { formatAlertText } from '../alerts/timerAlerts';

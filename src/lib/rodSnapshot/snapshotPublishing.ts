@@ -1,6 +1,6 @@
-import { listRecentSpecies } from '../../db/recentSpecies';
-import type { RodSnapshot } from '../../domain/rodSnapshot';
-import { buildWidgetTimeline } from '../../domain/widgetTimeline';
+import { listRecentSpecies } from '../../db/catches/recentSpecies';
+import type { RodSnapshot } from '../../domain/widgets/rodSnapshot';
+import { buildWidgetTimeline } from '../../domain/widgets/widgetTimeline';
 import type { AccountContext } from '../account/accountContext';
 import { startEventTask, type StopTask } from '../account/startEventTask';
 import { listLiveSessions } from '../session/liveSessions';

@@ -1,9 +1,9 @@
-import { markSessionControlled } from '../../db/controlledSessions';
+import { markSessionControlled } from '../../db/session/controlledSessions';
 import { listSessionRods } from '../../db/tables/rods';
 import type { Rod, RodPlan } from '../../domain/records';
-import { assertRodCount, assertValidRod } from '../../domain/rodRules';
-import { pickRodPlan } from '../../domain/rodSetup';
-import { createIdleTimer } from '../../domain/timer';
+import { createIdleTimer } from '../../domain/session/timer';
+import { assertRodCount, assertValidRod } from '../../domain/setup/rodRules';
+import { pickRodPlan } from '../../domain/setup/rodSetup';
 import type { AccountContext } from '../account/accountContext';
 import { writeLog, type LogWriter } from '../log/writeLog';
 import { getRunningSession } from './runningSession';

@@ -1,8 +1,8 @@
-import { registerCommandId } from '../../db/appliedCommands';
-import { markSessionControlled } from '../../db/controlledSessions';
 import { getRecord } from '../../db/records';
+import { registerCommandId } from '../../db/session/appliedCommands';
+import { markSessionControlled } from '../../db/session/controlledSessions';
 import type { Bite, Rod } from '../../domain/records';
-import type { TimerCommandType } from '../../domain/timerCommands';
+import type { TimerCommandType } from '../../domain/session/timerCommands';
 import type { AccountContext } from '../account/accountContext';
 import { createBite, findAttachableBite, landBite } from '../catches/rodEvents';
 import { assertSessionEditable } from '../log/accessChecks';

@@ -1,11 +1,11 @@
-import { markSessionControlled } from '../../db/controlledSessions';
 import { getRecord } from '../../db/records';
+import { markSessionControlled } from '../../db/session/controlledSessions';
 import { listOpenCasts } from '../../db/tables/casts';
 import { listSessionRods } from '../../db/tables/rods';
 import type { RodPlan } from '../../domain/records';
-import { assertValidRod } from '../../domain/rodRules';
-import { pickRodPlan, pickRodSetup } from '../../domain/rodSetup';
-import { changeTimerDuration } from '../../domain/timer';
+import { changeTimerDuration } from '../../domain/session/timer';
+import { assertValidRod } from '../../domain/setup/rodRules';
+import { pickRodPlan, pickRodSetup } from '../../domain/setup/rodSetup';
 import type { AccountContext } from '../account/accountContext';
 import { writeLog } from '../log/writeLog';
 import { getRunningSession } from './runningSession';

@@ -1,7 +1,7 @@
 import { listSessionRods } from '../../db/tables/rods';
 import { RuleError } from '../../domain/errors';
 import { assertInRange, RATING_RANGE } from '../../domain/limits';
-import { STOPPED_TIMER } from '../../domain/timer';
+import { STOPPED_TIMER } from '../../domain/session/timer';
 import type { AccountContext } from '../account/accountContext';
 import { writeLog } from '../log/writeLog';
 import { getRunningSession } from './runningSession';

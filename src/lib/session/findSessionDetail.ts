@@ -1,13 +1,13 @@
-import { listCountedCasts } from '../../db/countedCasts';
 import { findRecord } from '../../db/records';
-import { getSessionSummary } from '../../db/sessionSummaries';
+import { listCountedCasts } from '../../db/session/countedCasts';
+import { getSessionSummary } from '../../db/session/sessionSummaries';
 import { listSessionBites } from '../../db/tables/bites';
 import { listSessionCatches } from '../../db/tables/catches';
 import { listSessionMarkers } from '../../db/tables/markers';
 import { listSessionPhotos } from '../../db/tables/photos';
 import { listSessionRods } from '../../db/tables/rods';
 import { listSessionWeatherSnapshots } from '../../db/tables/weatherSnapshots';
-import type { SessionDetail } from '../../domain/sessionDetail';
+import type { SessionDetail } from '../../domain/session/sessionDetail';
 import type { AccountContext } from '../account/accountContext';
 
 /** Reads in one transaction, so that a concurrent pull cannot leave totals and lists different. */

@@ -1,15 +1,15 @@
 import { sort } from 'd3-array';
-import { listControlledSessions } from '../../db/controlledSessions';
 import type { SqlExecutor } from '../../db/database';
-import { getLastActionTime } from '../../db/lastAction';
-import { getSessionSummary } from '../../db/sessionSummaries';
+import { listControlledSessions } from '../../db/session/controlledSessions';
+import { getLastActionTime } from '../../db/session/lastAction';
+import { getSessionSummary } from '../../db/session/sessionSummaries';
 import { listSessionBites } from '../../db/tables/bites';
 import { findLastCatch } from '../../db/tables/catches';
 import { listSessionMarkers } from '../../db/tables/markers';
 import { listSessionRods } from '../../db/tables/rods';
 import { listRunningSessions } from '../../db/tables/sessions';
 import type { Catch, Marker, Rod, Session } from '../../domain/records';
-import type { SessionSummary } from '../../domain/sessionSummary';
+import type { SessionSummary } from '../../domain/session/sessionSummary';
 import type { AccountContext } from '../account/accountContext';
 
 export type LiveRod = Rod & { biteCount: number };

@@ -4,7 +4,7 @@ import { hasEditedFields } from '../../domain/editedFields';
 import { RuleError } from '../../domain/errors';
 import { assertInRange, RATING_RANGE } from '../../domain/limits';
 import type { Session } from '../../domain/records';
-import { findSessionTimeIssue, moveCastWithSession } from '../../domain/sessionTimes';
+import { findSessionTimeIssue, moveCastWithSession } from '../../domain/session/sessionTimes';
 import type { AccountContext } from '../account/accountContext';
 import { writeLog, type LogWriter } from '../log/writeLog';
 import { getEditableSession } from './editableSession';

@@ -1,9 +1,9 @@
-import { deleteSessionDraft } from '../../db/sessionDraft';
+import { deleteSessionDraft } from '../../db/setup/sessionDraft';
 import { listRunningSessions } from '../../db/tables/sessions';
 import { RuleError } from '../../domain/errors';
 import type { MarkerPlan, Session } from '../../domain/records';
-import { assertRodCount } from '../../domain/rodRules';
-import type { SessionDraft } from '../../domain/sessionDraft';
+import { assertRodCount } from '../../domain/setup/rodRules';
+import type { SessionDraft } from '../../domain/setup/sessionDraft';
 import { getUtcOffsetMinutes } from '../../domain/time';
 import type { AccountContext } from '../account/accountContext';
 import { assertFullAccess } from '../log/accessChecks';

@@ -3,9 +3,9 @@ import { listSessionBites } from '../../db/tables/bites';
 import { listOpenCasts } from '../../db/tables/casts';
 import { listSessionCatches } from '../../db/tables/catches';
 import type { Cast, Rod, RodEvent } from '../../domain/records';
-import { pickRodSetup } from '../../domain/rodSetup';
+import { getTimerTransition, type TimerCommandType } from '../../domain/session/timerCommands';
+import { pickRodSetup } from '../../domain/setup/rodSetup';
 import { getUtcOffsetMinutes } from '../../domain/time';
-import { getTimerTransition, type TimerCommandType } from '../../domain/timerCommands';
 import type { LogWriter } from '../log/writeLog';
 
 /** What a timer command changed, which is enough to revert it. */

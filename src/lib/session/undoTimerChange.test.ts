@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { NOW } from '../../../test/builders';
 import { createRunningSession } from '../../../test/createRunningSession';
-import type { TimerCommandType } from '../../domain/timerCommands';
+import type { TimerCommandType } from '../../domain/session/timerCommands';
 import { undoTimerChange } from './undoTimerChange';
 
 async function createSessionAfter(commandType: TimerCommandType) {

@@ -3,8 +3,8 @@ import { createTestContext, type TestContext } from '../../../test/createTestCon
 import { insertRecords } from '../../../test/logFixtures';
 import { insertPastSession, ROD_DEFAULTS } from '../../../test/setupFixtures';
 import { ROD_COLOURS } from '../../constants/rodColours';
-import { readSessionDraft } from '../../db/sessionDraft';
-import { appendRod } from '../../domain/draftChanges';
+import { readSessionDraft } from '../../db/setup/sessionDraft';
+import { appendRod } from '../../domain/setup/draftChanges';
 import { findDefaultSetup, saveDefaultSetup } from './defaultSetup';
 import {
   changeSessionDraft,

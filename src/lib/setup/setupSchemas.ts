@@ -15,7 +15,7 @@ import {
   type MarkerPlan,
   type RodPlan,
 } from '../../domain/records';
-import type { TackleField } from '../../domain/tackleOptions';
+import type { TackleField } from '../../domain/setup/tackleOptions';
 import { normalizeOptionalText } from '../../domain/text';
 import { convertDistance } from '../../domain/units';
 import {

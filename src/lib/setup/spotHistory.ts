@@ -1,14 +1,18 @@
+import type { SqlExecutor } from '../../db/database';
 import { getRecord } from '../../db/records';
-import { findLastMarkedSessionId, listSetupUsages, listSpotPositions } from '../../db/setupHistory';
+import {
+  findLastMarkedSessionId,
+  listSetupUsages,
+  listSpotPositions,
+} from '../../db/setup/setupHistory';
 import { listSessionMarkers } from '../../db/tables/markers';
-import { getMetresBetween } from '../../domain/coordinates';
 import type { MarkerPlan, Session } from '../../domain/records';
 import {
   SUGGESTION_RADIUS_METRES,
   suggestSetup,
   type SetupSuggestion,
-} from '../../domain/setupSuggestion';
-import type { SqlExecutor } from '../../db/database';
+} from '../../domain/setup/setupSuggestion';
+import { getMetresBetween } from '../../domain/spots/coordinates';
 import type { AccountContext } from '../account/accountContext';
 
 export async function loadSetupSuggestion(

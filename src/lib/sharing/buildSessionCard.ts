@@ -1,6 +1,6 @@
 import { sort } from 'd3-array';
 import type { Catch } from '../../domain/records';
-import type { SessionDetail } from '../../domain/sessionDetail';
+import type { SessionDetail } from '../../domain/session/sessionDetail';
 import { joinParts } from '../../i18n/formats/joinParts';
 import { formatTackle } from '../../i18n/formats/setupFormats';
 import { formatCountStat, formatDurationStat, type Stat } from '../../i18n/formats/statFormats';

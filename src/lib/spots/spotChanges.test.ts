@@ -2,9 +2,9 @@ import { buildSession, buildSessionDraft, buildSpot } from '../../../test/builde
 import { createTestContext } from '../../../test/createTestContext';
 import { insertRecords } from '../../../test/logFixtures';
 import { getRecord } from '../../db/records';
-import { readSessionDraft, writeSessionDraft } from '../../db/sessionDraft';
-import { getSessionSummary } from '../../db/sessionSummaries';
-import type { SpotInput } from '../../domain/spotForm';
+import { getSessionSummary } from '../../db/session/sessionSummaries';
+import { readSessionDraft, writeSessionDraft } from '../../db/setup/sessionDraft';
+import type { SpotInput } from '../../domain/spots/spotForm';
 import { addSector, createSpot, deleteSpot, updateSpot } from './spotChanges';
 
 /** `newNames` maps each sector that is kept to its new name. */

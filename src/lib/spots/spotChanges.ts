@@ -1,10 +1,10 @@
 import { getRecord } from '../../db/records';
-import { readSessionDraft, writeSessionDraft } from '../../db/sessionDraft';
+import { readSessionDraft, writeSessionDraft } from '../../db/setup/sessionDraft';
 import { listSessionsInSectors } from '../../db/tables/sessions';
 import { assertInRange, MAX_SECTOR_COUNT } from '../../domain/limits';
 import type { Spot } from '../../domain/records';
-import { applySectorEdits, isSameSector, type SectorEdit } from '../../domain/sectors';
-import type { SpotInput } from '../../domain/spotForm';
+import { applySectorEdits, isSameSector, type SectorEdit } from '../../domain/spots/sectors';
+import type { SpotInput } from '../../domain/spots/spotForm';
 import type { AccountContext } from '../account/accountContext';
 import { assertFullAccess } from '../log/accessChecks';
 import { type LogWriter, writeLog } from '../log/writeLog';

@@ -1,5 +1,5 @@
+import type { SpotFormValues } from '../../domain/spots/spotForm';
 import { createI18n } from '../../i18n/createI18n';
-import type { SpotFormValues } from '../../domain/spotForm';
 import { createSpotSchema } from './spotSchema';
 
 const schema = createSpotSchema(createI18n('en').t);

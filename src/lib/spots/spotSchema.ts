@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
-import { containsLink, parseCoordinates } from '../../domain/coordinates';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
-import { isSameSector, type SectorEdit } from '../../domain/sectors';
-import type { SpotFormValues, SpotInput } from '../../domain/spotForm';
+import { containsLink, parseCoordinates } from '../../domain/spots/coordinates';
+import { isSameSector, type SectorEdit } from '../../domain/spots/sectors';
+import type { SpotFormValues, SpotInput } from '../../domain/spots/spotForm';
 import { createNameSchema, createTextSchema } from '../fieldSchemas';
 
 export function createSpotSchema(t: TFunction): z.ZodType<SpotInput, SpotFormValues> {

@@ -2,7 +2,11 @@ import { group } from 'd3-array';
 import type { SqlExecutor } from '../../db/database';
 import { deleteRows } from '../../db/records';
 import { RECORD_TABLES } from '../../db/recordTables';
-import { listSyncMetaByIds, upsertRemoteSyncMeta, type StoredSyncMeta } from '../../db/syncMeta';
+import {
+  listSyncMetaByIds,
+  upsertRemoteSyncMeta,
+  type StoredSyncMeta,
+} from '../../db/sync/syncMeta';
 import type { RecordByType, RecordType } from '../../domain/records';
 import { isNewerVersion, type VersionedRecord } from '../../domain/recordVersions';
 import { deleteOrphans } from './deleteOrphans';

@@ -1,7 +1,7 @@
 import { listChildRecords } from '../../db/cascades';
 import type { SqlExecutor } from '../../db/database';
 import { deleteRecords } from '../../db/records';
-import { listDeletedIds } from '../../db/syncMeta';
+import { listDeletedIds } from '../../db/sync/syncMeta';
 import type { VersionedRecord } from '../../domain/recordVersions';
 
 /** The server cascades too. Its tombstones are later than this, so they replace the local ones. */

@@ -10,7 +10,7 @@ import { createTestContext } from '../../../test/createTestContext';
 import { insertRecords } from '../../../test/logFixtures';
 import { interceptRequests, respondWithPage } from '../../../test/sync/interceptRequests';
 import { findRecord } from '../../db/records';
-import { INITIAL_CURSOR, readSyncCursor } from '../../db/syncProgress';
+import { INITIAL_CURSOR, readSyncCursor } from '../../db/sync/syncProgress';
 import { TOMBSTONE_VERSION, type RecordType } from '../../domain/records';
 import type { AccountContext } from '../account/accountContext';
 import { writeLog } from '../log/writeLog';

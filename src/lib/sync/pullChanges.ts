@@ -1,11 +1,11 @@
 import { getApiErrorCode } from '../../api/errors';
 import { pullRecords, type PullPage } from '../../api/sync';
-import { readSyncCursor, writeSyncCursor } from '../../db/syncProgress';
+import { readSyncCursor, writeSyncCursor } from '../../db/sync/syncProgress';
 import type { AccountContext } from '../account/accountContext';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { applyRemoteRecords } from './applyRemoteRecords';
 import { resetSyncProgress } from './resetSyncProgress';
 import { decodeRecord } from './wireRecords';
-import { yieldToEventLoop } from '../yieldToEventLoop';
 
 export async function pullChanges(context: AccountContext, signal?: AbortSignal): Promise<void> {
   try {

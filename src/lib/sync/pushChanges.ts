@@ -7,13 +7,13 @@ import {
   markRecordsAccepted,
   markRecordsRejected,
   type RejectedRecord,
-} from '../../db/syncMeta';
+} from '../../db/sync/syncMeta';
 import type { RecordKey, SyncMeta, VersionedRecord } from '../../domain/recordVersions';
 import type { AccountContext } from '../account/accountContext';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { applyRemoteRecords } from './applyRemoteRecords';
 import { canUpload } from './canUpload';
 import { decodeRecord, encodeRecord, encodeTombstone } from './wireRecords';
-import { yieldToEventLoop } from '../yieldToEventLoop';
 
 interface PendingChange {
   syncMeta: SyncMeta;

@@ -1,5 +1,5 @@
 import pTimeout from 'p-timeout';
-import { clearRejections } from '../../db/syncMeta';
+import { clearRejections } from '../../db/sync/syncMeta';
 import type { AccountContext } from '../account/accountContext';
 
 /** Requests a run that also retries the records that the server rejected. */

@@ -1,12 +1,12 @@
 import type { SqlExecutor } from '../../db/database';
-import { queueAllPhotoUploads } from '../../db/photoFiles';
-import { markAllRecordsDirty } from '../../db/syncMeta';
+import { queueAllPhotoUploads } from '../../db/sync/photoFiles';
+import { markAllRecordsDirty } from '../../db/sync/syncMeta';
 import {
   INITIAL_CURSOR,
   readSyncUserId,
   writeSyncCursor,
   writeSyncUserId,
-} from '../../db/syncProgress';
+} from '../../db/sync/syncProgress';
 
 /** Queues the whole log again, for a server that may lack anything that this device holds. */
 export async function resetSyncProgress(transaction: SqlExecutor): Promise<void> {

@@ -1,4 +1,4 @@
-import { writeLastSyncedAt } from '../../db/syncProgress';
+import { writeLastSyncedAt } from '../../db/sync/syncProgress';
 import type { AccountContext } from '../account/accountContext';
 import { uploadNextPhoto } from '../photos/uploadNextPhoto';
 import { pullChanges } from './pullChanges';

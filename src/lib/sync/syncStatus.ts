@@ -1,4 +1,4 @@
-import type { UnsyncedCounts } from '../../db/unsyncedCounts';
+import type { UnsyncedCounts } from '../../db/sync/unsyncedCounts';
 import type { SyncState } from './syncStore';
 
 /** The states that Home announces. */

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SqlExecutor } from '../../db/database';
-import { readLastSyncedAt } from '../../db/syncProgress';
+import { readLastSyncedAt } from '../../db/sync/syncProgress';
 import type { SyncFailure } from './syncFailure';
 
 export interface SyncState {

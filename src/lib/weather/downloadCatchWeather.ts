@@ -1,5 +1,9 @@
 import { fetchWeather, isWeatherRequestError } from '../../api/weather';
-import { isWeatherPending, recordWeatherFailure, type PendingCatch } from '../../db/pendingWeather';
+import {
+  isWeatherPending,
+  recordWeatherFailure,
+  type PendingCatch,
+} from '../../db/weather/pendingWeather';
 import type { AccountContext } from '../account/accountContext';
 import { writeLog } from '../log/writeLog';
 

@@ -1,5 +1,5 @@
 import { fetchForecast, isWeatherRequestError } from '../../api/weather';
-import { deleteForecastsFetchedBefore, upsertForecast } from '../../db/forecasts';
+import { deleteForecastsFetchedBefore, upsertForecast } from '../../db/weather/forecasts';
 import type { Coordinates } from '../../domain/records';
 import { DAY_MS } from '../../domain/time';
 import type { AccountContext } from '../account/accountContext';

@@ -1,4 +1,4 @@
-import { listPendingCatches } from '../../db/pendingWeather';
+import { listPendingCatches } from '../../db/weather/pendingWeather';
 import { SECOND_MS } from '../../domain/time';
 import type { AccountContext } from '../account/accountContext';
 import { subscribeToEvents, type AccountEventName } from '../account/accountEvents';

@@ -2,7 +2,6 @@ import { type ReactElement, useImperativeHandle, useRef, useState } from 'react'
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type Region, UrlTile } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-
 import { EUROPE_MAX_ZOOM, TILE_IMAGE_SIZE } from '../../constants/mapTiles';
 import { IMAGE_DIRECTORY } from '../../domain/map/tiles';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/viewport';

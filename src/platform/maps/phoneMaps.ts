@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-
 import type { MapService } from '../../services/maps';
 import { NativeTileMap } from './NativeTileMap';
 import { openTileArchive } from './tileArchive';

@@ -1,5 +1,4 @@
 import type { Region } from 'react-native-maps';
-
 import {
   getWorldSize,
   projectCoordinates,

@@ -1,6 +1,5 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
-
 import tileArchiveAsset from '../../../assets/map/tiles.zip';
 import { getImagePath, WORLD_TILE } from '../../domain/map/tiles';
 import { unzipInChunks } from '../../lib/map/unzipInChunks';

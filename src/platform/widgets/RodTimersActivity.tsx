@@ -16,8 +16,7 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets';
 import type { ReactElement } from 'react';
-
-import type { WidgetClock, WidgetRow } from '../../domain/widgetTimeline';
+import type { WidgetClock, WidgetRow } from '../../domain/widgets/widgetTimeline';
 import type { ActivityProps } from './layoutProps';
 
 /**

@@ -14,8 +14,7 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
-
-import type { WidgetRow } from '../../domain/widgetTimeline';
+import type { WidgetRow } from '../../domain/widgets/widgetTimeline';
 import type { WidgetProps } from './layoutProps';
 
 /**

@@ -1,5 +1,5 @@
 import { colors } from '../../constants/theme';
-import type { WidgetContent, WidgetTimeline } from '../../domain/widgetTimeline';
+import type { WidgetContent, WidgetTimeline } from '../../domain/widgets/widgetTimeline';
 
 const HOME_URL = 'bankstick://';
 export const LIVE_SESSION_URL = 'bankstick://session/live';

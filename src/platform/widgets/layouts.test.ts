@@ -15,7 +15,7 @@ import {
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import type { Rod } from '../../domain/records';
 import { MINUTE_MS } from '../../domain/time';
-import { buildWidgetTimeline } from '../../domain/widgetTimeline';
+import { buildWidgetTimeline } from '../../domain/widgets/widgetTimeline';
 import { buildActivityProps, buildWidgetProps } from './layoutProps';
 import { RodTimersActivity } from './RodTimersActivity';
 import { RodTimersWidget } from './RodTimersWidget';

@@ -1,7 +1,6 @@
 import type { LiveActivity } from 'expo-widgets';
-
 import { MINUTE_MS } from '../../domain/time';
-import type { WidgetTimeline } from '../../domain/widgetTimeline';
+import type { WidgetTimeline } from '../../domain/widgets/widgetTimeline';
 import { type ActivityProps, buildActivityProps, LIVE_SESSION_URL } from './layoutProps';
 
 /** iOS ends an activity 8 hours after its start, so an older one is replaced when it can be. */
