@@ -8,15 +8,13 @@ const MAX_CAPTURE_COUNT = 5;
 /** A test of a loading state leaves a request unanswered on purpose. */
 const LOADING_TIMEOUT_MS = 5_000;
 
-async function waitForLoading(page: Page): Promise<void> {
-  const loadingIndicator = page.getByRole('progressbar').first();
-  const responses = (await page.requests())
-    .filter((request) => request.url().includes('/photos/'))
-    .map((request) => request.response());
-  await Promise.race([
-    Promise.allSettled([...responses, loadingIndicator.waitFor({ state: 'hidden' })]),
-    sleep(LOADING_TIMEOUT_MS),
-  ]);
+async function waitForLoading(promises: Promise<unknown>[]): Promise<void> {
+  await Promise.race([Promise.allSettled(promises), sleep(LOADING_TIMEOUT_MS)]);
+}
+
+async function waitForPhotoDownloads(page: Page): Promise<void> {
+  const requests = (await page.requests()).filter((request) => request.url().includes('/photos/'));
+  await waitForLoading(requests.map((request) => request.response()));
 }
 
 function areFontsAndImagesLoaded(): boolean {
@@ -34,8 +32,9 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
   const filePath = path.join(SCREENSHOT_DIRECTORY, viewportSize, `${name}.png`);
   let previousCapture: Buffer | undefined;
 
+  await waitForLoading([page.getByRole('progressbar').first().waitFor({ state: 'hidden' })]);
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
-    await waitForLoading(page);
+    await waitForPhotoDownloads(page);
     await page.waitForFunction(areFontsAndImagesLoaded);
     const capture = await page.screenshot({ path: filePath, animations: 'disabled' });
     if (previousCapture?.equals(capture)) {
