@@ -35,6 +35,15 @@ describe('a rod card', () => {
     expect(prepareSpy).not.toHaveBeenCalled();
   });
 
+  it('counts up in whole hours from ten hours after expiry', async () => {
+    await openLiveSession();
+    jest.setSystemTime(NOW + 20 * MINUTE_MS + 12 * HOUR_MS);
+
+    await advanceTime(1000);
+
+    expect(screen.getByText('+12 h')).toBeOnTheScreen();
+  });
+
   it('saves one bite for a double tap', async () => {
     const { listBites } = await openLiveSession();
 

@@ -7,9 +7,12 @@ import {
   resolveTimer,
   type TimerStatus,
 } from '../../domain/session/timer';
+import { SECOND_MS } from '../../domain/time';
 import { useClockValue } from '../../hooks/common/useClockValue';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { useTimerStatus } from '../../hooks/session/useTimerStatus';
 import { formatClock } from '../../i18n/formats/formatClock';
+import type { Formatter } from '../../i18n/formatter';
 import { AppText } from '../common/AppText';
 
 interface RodCountdownProps {
@@ -17,9 +20,13 @@ interface RodCountdownProps {
   variant: 'countdown' | 'heading';
 }
 
+/** A clock with a sign and two digits of hours does not fit a card on a small phone. */
+const OVERDUE_CLOCK_LIMIT_SECONDS = 10 * 3600;
+
 export function RodCountdown({ rod, variant }: RodCountdownProps): ReactElement {
   const status = useTimerStatus(rod);
-  const text = useClockValue((now) => formatCountdown(rod, now));
+  const formatter = useFormatter();
+  const text = useClockValue((now) => formatCountdown(rod, now, formatter));
   return (
     <AppText
       role="timer"
@@ -34,10 +41,11 @@ export function RodCountdown({ rod, variant }: RodCountdownProps): ReactElement 
   );
 }
 
-function formatCountdown(rod: Rod, now: number): string {
-  return getTimerStatus(rod, now) === 'expired'
-    ? `+${formatClock(getOverdueSeconds(rod, now))}`
-    : formatClock(resolveTimer(rod, now).remainingSec);
+function formatCountdown(rod: Rod, now: number, { formatDuration }: Formatter): string {
+  if (getTimerStatus(rod, now) !== 'expired')
+    return formatClock(resolveTimer(rod, now).remainingSec);
+  const seconds = getOverdueSeconds(rod, now);
+  return `+${seconds < OVERDUE_CLOCK_LIMIT_SECONDS ? formatClock(seconds) : formatDuration(seconds * SECOND_MS)}`;
 }
 
 function getColor(rod: Rod, status: TimerStatus): string {
