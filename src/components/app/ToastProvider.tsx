@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useExpiringState } from '../../hooks/common/useExpiringState';
 import { ToastContext } from '../../hooks/common/useToast';
@@ -31,10 +31,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
 const styles = StyleSheet.create({
   toast: {
-    alignSelf: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.control,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
-    borderRadius: radii.sheet,
+    borderRadius: radii.card,
+    borderWidth: sizes.border,
+    borderColor: colors.accentBorder,
     backgroundColor: colors.raised,
     pointerEvents: 'none',
   },
