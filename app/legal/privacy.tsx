@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LegalDocument } from '../../src/components/legal/LegalDocument';
+import { LegalTextView } from '../../src/components/legal/LegalTextView';
 
 const SECTION_KEYS = [
   'stored',
@@ -16,7 +16,7 @@ export default function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <LegalDocument
+    <LegalTextView
       title={t('legal.privacyTitle')}
       summary={t('legal.privacy.summary')}
       sections={SECTION_KEYS.map((key) => t(`legal.privacy.${key}`, { returnObjects: true }))}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LegalDocument } from '../../src/components/legal/LegalDocument';
+import { LegalTextView } from '../../src/components/legal/LegalTextView';
 
 const SECTION_KEYS = ['account', 'trial', 'renewal', 'expiry', 'content', 'limits'] as const;
 
@@ -8,7 +8,7 @@ export default function TermsScreen(): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <LegalDocument
+    <LegalTextView
       title={t('legal.termsTitle')}
       summary={t('legal.terms.summary')}
       sections={SECTION_KEYS.map((key) => t(`legal.terms.${key}`, { returnObjects: true }))}

@@ -8,7 +8,7 @@ import { AppVersion } from '../../src/components/settings/AppVersion';
 import { ExportSection } from '../../src/components/settings/ExportSection';
 import { LegalSection } from '../../src/components/settings/LegalSection';
 import { PreferencesSection } from '../../src/components/settings/PreferencesSection';
-import { SubscriptionSection } from '../../src/components/settings/SubscriptionSection';
+import { PlanSection } from '../../src/components/settings/PlanSection';
 import { SyncSection } from '../../src/components/sync/SyncSection';
 
 export default function SettingsScreen(): ReactElement {
@@ -18,7 +18,7 @@ export default function SettingsScreen(): ReactElement {
       <AccountCard />
       <SyncSection />
       <PreferencesSection />
-      <SubscriptionSection />
+      <PlanSection />
       <ExportSection />
       <LegalSection />
       <AccountSection />

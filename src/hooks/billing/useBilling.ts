@@ -5,7 +5,7 @@ import { refreshEntitlement } from '../../lib/billing/entitlementRefresh';
 import {
   loadPlans,
   purchasePlan,
-  restorePurchases,
+  restoreSubscription,
   type StoreOutcome,
 } from '../../lib/billing/purchases';
 import type { Plan } from '../../services/billing';
@@ -37,7 +37,7 @@ export function useStoreRequests(): StoreRequests {
     mutationFn: (request: StoreRequest) =>
       request.type === 'purchase'
         ? purchasePlan(context, request.planId)
-        : restorePurchases(context),
+        : restoreSubscription(context),
   });
 
   // Billing has no event for the approval of a pending purchase.

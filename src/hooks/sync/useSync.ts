@@ -15,19 +15,19 @@ import {
 import { useAccountContext } from '../account/useAccount';
 import { useRefresh, type RefreshProps } from '../common/useRefresh';
 import { useLogQuery } from '../log/useLogQuery';
-import { useIsOnline } from './useIsOnline';
+import { useIsDeviceOnline } from './useIsDeviceOnline';
 
 const REFRESH_TIMEOUT_MS = 4 * SECOND_MS;
 const MAX_LISTED_REJECTIONS = 20;
 
 export function useConnectionState(): ConnectionState {
   const syncState = useStore(useAccountContext().syncStore);
-  return { ...syncState, isOnline: useIsOnline() };
+  return { ...syncState, isOnline: useIsDeviceOnline() };
 }
 
 export function useSyncNoticeStatus(): SyncNoticeStatus | null {
   const { syncStore } = useAccountContext();
-  const isOnline = useIsOnline();
+  const isOnline = useIsDeviceOnline();
   return useStore(syncStore, (syncState) => getSyncNoticeStatus({ ...syncState, isOnline }));
 }
 

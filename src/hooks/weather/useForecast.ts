@@ -15,7 +15,7 @@ import { useAccountContext } from '../account/useAccount';
 import { useClockValue } from '../common/useClockValue';
 import { useRefresh, type RefreshProps } from '../common/useRefresh';
 import { useLogQuery } from '../log/useLogQuery';
-import { useIsOnline } from '../sync/useIsOnline';
+import { useIsDeviceOnline } from '../sync/useIsDeviceOnline';
 
 const MAX_FORECAST_AGE_MS = 30 * MINUTE_MS;
 const RETRY_INTERVAL_MS = MINUTE_MS;
@@ -46,7 +46,7 @@ export interface ForecastResult extends RefreshProps {
 export function useForecast({ lat, lon }: Coordinates): ForecastResult {
   const position = { lat, lon };
   const now = useClockValue((time) => time - (time % MINUTE_MS));
-  const isOnline = useIsOnline();
+  const isOnline = useIsDeviceOnline();
   const { data: forecast, isPending } = useLogQuery(['forecast', position], ({ database }) =>
     findStoredForecast(database, position),
   );

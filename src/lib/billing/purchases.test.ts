@@ -3,7 +3,7 @@ import { createTestContext, type TestContext } from '../../../test/createTestCon
 import { setSubscription } from '../../../test/setSubscription';
 import { readEntitlement } from '../../db/entitlement';
 import { DAY_MS } from '../../domain/time';
-import { purchasePlan, restorePurchases } from './purchases';
+import { purchasePlan, restoreSubscription } from './purchases';
 import { STORE_PROMPT_TIMEOUT_MS } from './storeTimeouts';
 
 let context: TestContext;
@@ -76,22 +76,22 @@ describe('purchasePlan', () => {
   });
 });
 
-describe('restorePurchases', () => {
+describe('restoreSubscription', () => {
   it('caches a subscription bought on another device', async () => {
     await context.services.billing.setSubscription('active');
 
-    expect(await restorePurchases(context)).toBe('subscribed');
+    expect(await restoreSubscription(context)).toBe('subscribed');
     expect(await readEntitlement(context.database)).toMatchObject({ status: 'active' });
   });
 
   it('finds nothing to restore when the subscription has expired', async () => {
-    expect(await restorePurchases(context)).toBe('nothingToRestore');
+    expect(await restoreSubscription(context)).toBe('nothingToRestore');
   });
 
   it('keeps the entitlement when the store account has no subscription', async () => {
     await context.services.billing.setSubscription('none');
 
-    await restorePurchases(context);
+    await restoreSubscription(context);
 
     expect(await readEntitlement(context.database)).toMatchObject({ status: 'expired' });
   });

@@ -30,7 +30,7 @@ export function purchasePlan(context: AccountContext, planId: PlanId): Promise<S
   });
 }
 
-export function restorePurchases(context: AccountContext): Promise<StoreOutcome> {
+export function restoreSubscription(context: AccountContext): Promise<StoreOutcome> {
   return runStoreRequest(context, async () => {
     const entitlement = await context.services.billing.restore();
     if (entitlement !== null) await cacheEntitlement(context, entitlement);

@@ -14,7 +14,7 @@ import { SectionHeader } from '../common/SectionHeader';
 
 const PLACEHOLDER_HEIGHTS = [127];
 
-export function SubscriptionSection(): ReactElement {
+export function PlanSection(): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const entitlementQuery = useEntitlement();

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { useServices } from '../../services/ServicesContext';
 
-export function useIsOnline(): boolean {
+export function useIsDeviceOnline(): boolean {
   const { deviceStatus } = useServices();
   return useSyncExternalStore(deviceStatus.subscribeToConnectivity, deviceStatus.isOnline);
 }

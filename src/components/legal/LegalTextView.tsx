@@ -11,7 +11,7 @@ interface LegalDocumentProps {
   sections: readonly { title: string; body: string }[];
 }
 
-export function LegalDocument({ title, summary, sections }: LegalDocumentProps): ReactElement {
+export function LegalTextView({ title, summary, sections }: LegalDocumentProps): ReactElement {
   return (
     <ScreenContainer header={<ScreenHeader title={title} />}>
       <AppText variant="figure">{summary}</AppText>
